@@ -1,0 +1,6 @@
+module.exports = {
+    printWidth: 100,
+    singleQuote: true,
+    tabWidth: 4,
+    trailingComma: 'all',
+};
