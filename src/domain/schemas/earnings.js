@@ -1,0 +1,55 @@
+// Input rules for adjustments, settlements and payroll runs.
+import * as z from 'zod';
+
+import { ADJUSTMENT_TYPES, MAX_NOTE_LENGTH } from '../constants';
+import { paymentMethodSchema } from './cash';
+import {
+    amountOrZeroSchema,
+    amountSchema,
+    createEnumSchema,
+    dateSchema,
+    idSchema,
+    optionalIdSchema,
+    periodSchema,
+} from './fields';
+
+export const adjustmentSchema = z.object({
+    workerId: idSchema,
+    type: createEnumSchema(ADJUSTMENT_TYPES),
+    amountMinorUnits: amountSchema,
+    date: dateSchema,
+    reason: z
+        .string('REASON_REQUIRED')
+        .trim()
+        .min(1, 'REASON_REQUIRED')
+        .max(MAX_NOTE_LENGTH, 'NOTE_TOO_LONG'),
+    siteId: optionalIdSchema,
+    projectId: optionalIdSchema,
+});
+
+export const workerPaymentSchema = z.object({
+    workerId: idSchema,
+    /** Zero settles without a payment. */
+    amountMinorUnits: amountOrZeroSchema,
+    method: paymentMethodSchema,
+    /** The payable amount that the user saw. A repeated or stale request no longer matches it. */
+    expectedPayableMinorUnits: z.number(),
+});
+
+export const settlementSchema = workerPaymentSchema.extend({
+    period: periodSchema,
+    paymentDate: dateSchema,
+});
+
+export const payrollRunSchema = z.object({
+    period: periodSchema,
+    paymentDate: dateSchema,
+    payments: z
+        .array(workerPaymentSchema)
+        .min(1, 'WORKER_REQUIRED')
+        .refine(
+            (payments) =>
+                new Set(payments.map(({ workerId }) => workerId)).size === payments.length,
+            'WORKER_REPEATED',
+        ),
+});

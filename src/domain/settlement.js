@@ -1,0 +1,56 @@
+// What a worker is owed, and which dates a settlement may cover. See docs/money-rules.md.
+import { getEarlierDate, shiftDate } from './dates';
+import { sumBy } from './numbers';
+
+function sumUpTo(items, lastDate) {
+    return sumBy(items, (item) => (item.date <= lastDate ? item.amountMinorUnits : 0));
+}
+
+/** Every payment counts, whatever its date, so that a scheduled payment is not paid twice. */
+export function calculateUnpaidAmount({ openingBalance, earnings, advances, payments }, date) {
+    const paid = sumBy(payments, (payment) => payment.amountMinorUnits);
+    return openingBalance + sumUpTo(earnings, date) - sumUpTo(advances, date) - paid;
+}
+
+/** Like calculatePayable, and negative when the worker owes. */
+export function calculateSignedPayable({ cutoffDate, today, ...account }) {
+    return Math.min(
+        calculateUnpaidAmount(account, cutoffDate),
+        calculateUnpaidAmount(account, today),
+    );
+}
+
+/** Each list holds `{ date, amountMinorUnits }`, and may be pre-aggregated. */
+export function calculatePayable(account) {
+    return Math.max(0, calculateSignedPayable(account));
+}
+
+/** Returns the parts of `period` outside `settlements`, which are sorted by periodFrom. */
+export function findUnsettledPeriods(period, settlements) {
+    const periods = [];
+    let from = period.from;
+    for (const { periodFrom, periodTo } of settlements) {
+        if (periodFrom > from) {
+            periods.push({ from, to: getEarlierDate(shiftDate(periodFrom, -1), period.to) });
+        }
+        if (periodTo >= period.to) {
+            return periods;
+        }
+        from = shiftDate(periodTo, 1);
+    }
+    return [...periods, { from, to: period.to }];
+}
+
+export function getSettlementPeriod(settlement) {
+    return { from: settlement.periodFrom, to: settlement.periodTo };
+}
+
+/** Returns the figures that a settlement stores, from the worker's totals for its period. */
+export function getSettlementFigures({ earnedMinorUnits, advancesMinorUnits, paymentsMinorUnits }) {
+    return {
+        grossMinorUnits: earnedMinorUnits,
+        advancesMinorUnits,
+        paymentsMinorUnits,
+        netMinorUnits: earnedMinorUnits - advancesMinorUnits - paymentsMinorUnits,
+    };
+}
