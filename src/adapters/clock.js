@@ -1,0 +1,5 @@
+// The phone's clock.
+
+export const clock = {
+    getNow: () => new Date(),
+};

@@ -1,0 +1,5 @@
+// The phone's language.
+
+export const device = {
+    getLanguageTag: () => Intl.DateTimeFormat().resolvedOptions().locale,
+};

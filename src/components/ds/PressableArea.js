@@ -1,0 +1,37 @@
+// The base of every control: a role, a label and feedback when pressed.
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+
+import { COLOR_TOKENS } from '../../theme/tokens';
+
+/** Without `label`, the text inside names the control. `contentStyle` lays out the children. */
+export function PressableArea({
+    role = 'button',
+    label,
+    isDisabled,
+    style,
+    contentStyle,
+    children,
+    onPress,
+    ...props
+}) {
+    return (
+        <TouchableRipple
+            borderless
+            role={role}
+            aria-label={label}
+            disabled={isDisabled}
+            rippleColor={COLOR_TOKENS.pressed}
+            underlayColor={COLOR_TOKENS.pressed}
+            style={[style, isDisabled && styles.disabled]}
+            onPress={() => onPress()}
+            {...props}
+        >
+            <View style={contentStyle}>{children}</View>
+        </TouchableRipple>
+    );
+}
+
+const styles = StyleSheet.create({
+    disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,10 @@
+// Fields and frames for useSaveForm.
+export { FormCard } from './FormCard';
+export { FormChoiceInput } from './FormChoiceInput';
+export { FormDateInput } from './FormDateInput';
+export { FormFooter } from './FormFooter';
+export { FormMoneyInput } from './FormMoneyInput';
+export { FormNumberInput } from './FormNumberInput';
+export { FormSheet } from './FormSheet';
+export { FormSiteInput } from './FormSiteInput';
+export { FormTextInput } from './FormTextInput';

@@ -1,0 +1,4 @@
+export default {
+    lockedTitle: 'Your ledger is locked',
+    retry: 'Retry',
+};

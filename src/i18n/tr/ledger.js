@@ -1,0 +1,4 @@
+export default {
+    lockedTitle: 'Defteriniz kilitli',
+    retry: 'Yeniden dene',
+};

@@ -1,0 +1,3 @@
+import { SiteFormScreen } from './SiteFormScreen';
+
+export const SITE_ROUTES = { SiteForm: SiteFormScreen };

@@ -1,0 +1,3 @@
+export function DayWeather() {
+    return null;
+}

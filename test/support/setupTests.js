@@ -1,0 +1,4 @@
+// Closes and deletes each test's ledger.
+import { runCleanups } from './cleanups';
+
+afterEach(runCleanups);
