@@ -3,7 +3,6 @@ import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
-import { backupFiles } from './src/adapters/backupFiles';
 import { biometrics } from './src/adapters/biometrics';
 import { clock } from './src/adapters/clock';
 import { DatePicker } from './src/adapters/DatePicker';
@@ -24,7 +23,6 @@ import { weatherSource } from './src/adapters/weatherSource';
 import { createApp } from './src/App';
 
 const App = createApp({
-    backupFiles,
     biometrics,
     clock,
     DatePicker,

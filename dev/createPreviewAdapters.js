@@ -2,7 +2,6 @@
 import { idGenerator } from '../src/adapters/idGenerator';
 import { TileMap } from '../src/components/map/TileMap';
 import { createFakeNotifier } from '../test/support/fakes/notifier';
-import { createFakeBackupFiles } from './fakes/backupFiles';
 import { createFakeBiometrics } from './fakes/biometrics';
 import { createFakeClock } from './fakes/clock';
 import { FakeDatePicker } from './fakes/DatePicker';
@@ -20,10 +19,9 @@ import { createFakeWeatherSource } from './fakes/weatherSource';
 export function createPreviewAdapters(parameters) {
     const clock = createFakeClock(parameters.get('now'));
     const fileStore = createFakeFileStore();
-    const ledgerFile = createFakeLedgerFile();
+    const ledgerFile = createFakeLedgerFile({ fileStore });
     const shareSheet = createFakeShareSheet({ fileStore });
     return {
-        backupFiles: createFakeBackupFiles({ fileStore, ledgerFile }),
         biometrics: createFakeBiometrics(),
         clock,
         DatePicker: FakeDatePicker,

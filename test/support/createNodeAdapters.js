@@ -7,7 +7,6 @@ import { createFakeNetwork } from '../../dev/fakes/network';
 import { createFakePreferences } from '../../dev/fakes/preferences';
 import { createFakeWeatherSource } from '../../dev/fakes/weatherSource';
 import { idGenerator } from '../../src/adapters/idGenerator';
-import { createFakeBackupFiles } from './fakes/backupFiles';
 import { createFakeDocumentPicker } from './fakes/documentPicker';
 import { createFakeFileStore } from './fakes/fileStore';
 import { createNodeLedgerFile } from './fakes/ledgerFile';
@@ -33,7 +32,6 @@ export function createNodeAdapters({ directory, now = DEFAULT_NOW, languageTag =
     const ledgerFile = createNodeLedgerFile(directory);
     const shareSheet = createFakeShareSheet({ fileStore });
     return {
-        backupFiles: createFakeBackupFiles({ directory, fileStore, ledgerFile }),
         biometrics: createFakeBiometrics(),
         clock,
         device: { getLanguageTag: () => languageTag },

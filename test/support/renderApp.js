@@ -22,8 +22,8 @@ export function flushUpdates() {
 export async function renderApp({ adapters }) {
     const drivers = [];
     const ledgerFile = Object.create(adapters.ledgerFile);
-    ledgerFile.openDriver = async (key) => {
-        drivers.push(await adapters.ledgerFile.openDriver(key));
+    ledgerFile.openDriver = async (...args) => {
+        drivers.push(await adapters.ledgerFile.openDriver(...args));
         return drivers.at(-1);
     };
     const App = createApp({
