@@ -12,3 +12,5 @@ export const settingsSchema = z.object({
     lockEnabled: z.boolean().default(false),
     defaultOvertimeMultiplier: overtimeMultiplierSchema.default(DEFAULT_OVERTIME_MULTIPLIER),
 });
+
+export const defaultMultiplierSchema = settingsSchema.pick({ defaultOvertimeMultiplier: true });

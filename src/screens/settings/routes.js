@@ -1,1 +1,4 @@
-export const SETTINGS_ROUTES = {};
+import { AboutScreen } from './AboutScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export const SETTINGS_ROUTES = { Settings: SettingsScreen, About: AboutScreen };
