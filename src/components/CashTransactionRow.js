@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../context/RuntimeContext';
 import { OPENING_CASH_CATEGORY } from '../domain/constants';
 import { useFormatters } from '../hooks/useFormatters';
-import { getCashTransactionDetails, getCashTransactionTitle, joinDetails } from '../i18n/labels';
+import {
+    getCashTransactionDetails,
+    getCashTransactionTitle,
+    getCategoryLabel,
+    joinDetails,
+} from '../i18n/labels';
 import { ListRow } from './ds';
 
 const TYPE_ICONS = {
@@ -26,7 +31,8 @@ function getIcon({ type, category }, isScheduled) {
 export function CashTransactionRow({ cashTransaction, isInCashBook, onPress }) {
     const { t } = useTranslation();
     const formatters = useFormatters();
-    const { type, date, amountMinorUnits, signedAmountMinorUnits } = cashTransaction;
+    const { type, date, category, workerId, amountMinorUnits, signedAmountMinorUnits } =
+        cashTransaction;
     const isScheduled = date > useToday();
     const title = getCashTransactionTitle(t, cashTransaction);
     const incomeTone = type === 'income' ? 'success' : undefined;
@@ -36,6 +42,7 @@ export function CashTransactionRow({ cashTransaction, isInCashBook, onPress }) {
             title={joinDetails(title, isInCashBook && cashTransaction.workerName)}
             subtitle={joinDetails(
                 (isScheduled || !isInCashBook) && formatters.formatDay(date),
+                workerId && category && getCategoryLabel(t, category),
                 getCashTransactionDetails(t, formatters, cashTransaction),
             )}
             value={
