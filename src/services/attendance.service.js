@@ -1,5 +1,5 @@
 // A site's attendance for one date.
-import { moveFirstAssignments } from '../database/assignments.repository';
+import { listAssignments, moveFirstAssignments } from '../database/assignments.repository';
 import { getDayLog, upsertDayLog } from '../database/dayLogs.repository';
 import {
     deleteEntryRow,
@@ -12,7 +12,7 @@ import { listProjects } from '../database/projects.repository';
 import { listRosterWorkerIds, listRosterWorkers } from '../database/roster.queries';
 import { listSettlements } from '../database/settlements.repository';
 import { getSite } from '../database/sites.repository';
-import { updateStartDates } from '../database/workers.repository';
+import { getWorker, updateStartDates } from '../database/workers.repository';
 import {
     assertEntryValid,
     exceedsOneDay,
@@ -22,6 +22,7 @@ import {
     pickPayTerms,
     priceEntry,
 } from '../domain/attendance';
+import { MAX_DATE } from '../domain/constants';
 import { assertWarningAccepted } from '../domain/errors';
 import { dailyAttendanceSchema } from '../domain/schemas/attendance';
 import { validateInput } from '../domain/schemas/fields';
@@ -79,6 +80,20 @@ export function loadDailyAttendance({ database }, { siteId, date, borrowedWorker
                 ...row,
                 paidSettlement: paidSettlements.get(row.workerId) ?? null,
             })),
+        };
+    });
+}
+
+/** Returns the worker's entries on `date`, and the site of the assignment then or next after it. */
+export function loadWorkerDay({ database }, { workerId, date }) {
+    return database.runExclusive(async (connection) => {
+        const worker = await getWorker(connection, workerId);
+        const period = { from: date, to: MAX_DATE };
+        const assignments = await listAssignments(connection, { period, workerId });
+        return {
+            worker,
+            entries: await listEntries(connection, [workerId], { from: date, to: date }),
+            assignedSiteId: assignments.at(-1)?.siteId ?? worker.defaultSiteId,
         };
     });
 }
