@@ -15,7 +15,9 @@ export const entrySchema = z.object({
     workerId: idSchema,
     status: createEnumSchema(ATTENDANCE_STATUSES),
     hours: createDecimalSchema(0, MAX_HOURS_PER_DAY, 'HOURS_OUT_OF_RANGE').optional(),
-    overtimeHours: createDecimalSchema(0, MAX_OVERTIME_HOURS, 'OVERTIME_OUT_OF_RANGE').default(0),
+    overtimeHours: createDecimalSchema(0, MAX_OVERTIME_HOURS, 'OVERTIME_OUT_OF_RANGE')
+        .nullish()
+        .transform((overtimeHours) => overtimeHours ?? 0),
     projectId: optionalIdSchema,
     note: noteSchema,
     /** "Half at each": also turns the worker's full days at other sites into half days. */

@@ -1,0 +1,57 @@
+// Explains the day codes, and each other mark that this month's grid holds.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, FeatherIcon } from '../../../components/ds';
+import { SPACING, TONES } from '../../../theme/tokens';
+import { LOCK_BAR_STYLE } from './gridLayout';
+
+function hasTwoEntriesOnOneDate({ entries }) {
+    return new Set(entries.map((entry) => entry.date)).size < entries.length;
+}
+
+export function TableLegend({ table }) {
+    const { t } = useTranslation();
+    const marks = [
+        table.rows.some((row) => row.lockedPeriods.length > 0) && {
+            label: t('attendance.locked'),
+            symbol: <View style={[styles.swatch, LOCK_BAR_STYLE]} />,
+        },
+        table.rows.some(hasTwoEntriesOnOneDate) && {
+            label: t('attendance.table.twoSites'),
+            symbol: <View style={[styles.swatch, styles.twoSites]} />,
+        },
+        table.days.some((day) => day.isWeatherStoppage) && {
+            label: t('attendance.weatherStoppage'),
+            symbol: <FeatherIcon name="cloud-rain" size={14} color={TONES.info.text} />,
+        },
+    ].filter(Boolean);
+    return (
+        <View style={styles.legend}>
+            <AppText variant="caption">{t('terms.dayCodeLegend')}</AppText>
+            {marks.map(({ label, symbol }) => (
+                <View key={label} style={styles.mark}>
+                    {symbol}
+                    <AppText variant="caption">{label}</AppText>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    legend: {
+        columnGap: SPACING.md,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        padding: SPACING.md,
+        rowGap: SPACING.xs,
+    },
+    mark: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
+    swatch: { borderRadius: 4, height: 12, width: 14 },
+    twoSites: {
+        backgroundColor: TONES.accent.tint,
+        borderColor: TONES.accent.text,
+        borderWidth: 1,
+    },
+});
