@@ -21,15 +21,6 @@ export function listAssignments(connection, { period, workerId, siteId }) {
     );
 }
 
-/** Returns the dates that each site's assignments span within `period`, without duplicates. */
-export function listAssignedRanges(connection, period) {
-    return connection.execute(
-        `SELECT DISTINCT siteId, max(fromDate, ?) AS fromDate, min(ifnull(toDate, ?), ?) AS toDate
-        FROM assignments WHERE fromDate <= ? AND ifnull(toDate >= ?, true)`,
-        [period.from, period.to, period.to, period.to, period.from],
-    );
-}
-
 /** Counts distinct workers with an open assignment or a non-absent entry, for each `keys` value. */
 export function listHeadcounts(connection, keys, today) {
     return connection.execute(

@@ -37,18 +37,22 @@ export function listCashBookRows(connection, filter, { cursor, limit, isOldestFi
         ...listRecordConditions(filter),
     ]);
     return connection.execute(
-        `SELECT page.*, workers.name AS workerName, sites.name AS siteName,
-            projects.name AS projectName, periodFrom AS settlementFrom, periodTo AS settlementTo,
-            (SELECT ifnull(sum(cashMinorUnits + bankMinorUnits), 0) FROM cash_month_summaries
-                WHERE month < substr(page.date, 1, 7))
-            + (SELECT ifnull(sum(signedAmountMinorUnits), 0) FROM cash_transactions
-                WHERE date >= substr(page.date, 1, 7) AND date < page.date)
-            + (SELECT sum(signedAmountMinorUnits) FROM cash_transactions
-                WHERE date = page.date AND sequence <= page.sequence) AS runningBalanceMinorUnits
-        FROM (
+        `WITH page AS MATERIALIZED (
             SELECT * FROM cash_transactions WHERE ${where.sql}
             ORDER BY date ${direction}, sequence ${direction} LIMIT ?
-        ) AS page
+        ), days AS MATERIALIZED (
+            SELECT day.date,
+                (SELECT ifnull(sum(cashMinorUnits + bankMinorUnits), 0) FROM cash_month_summaries
+                    WHERE month < substr(day.date, 1, 7))
+                + (SELECT ifnull(sum(signedAmountMinorUnits), 0) FROM cash_transactions
+                    WHERE date >= substr(day.date, 1, 7) AND date < day.date) AS openingMinorUnits
+            FROM (SELECT DISTINCT date FROM page) AS day
+        )
+        SELECT page.*, workers.name AS workerName, sites.name AS siteName,
+            projects.name AS projectName, periodFrom AS settlementFrom, periodTo AS settlementTo,
+            openingMinorUnits + (SELECT sum(signedAmountMinorUnits) FROM cash_transactions
+                WHERE date = page.date AND sequence <= page.sequence) AS runningBalanceMinorUnits
+        FROM page JOIN days USING (date)
         LEFT JOIN workers ON workers.id = page.workerId
         LEFT JOIN sites ON sites.id = page.siteId
         LEFT JOIN projects ON projects.id = page.projectId

@@ -29,7 +29,7 @@ export async function listSites(connection) {
 
 export async function hasSiteRecords(connection, siteId) {
     const { hasRecords } = await connection.getFirstRow(
-        `SELECT EXISTS (SELECT 1 FROM site_month_summaries WHERE siteId = ? AND entryCount > 0)
+        `SELECT EXISTS (SELECT 1 FROM site_summaries WHERE siteId = ? AND entryCount > 0)
             OR EXISTS (SELECT 1 FROM cash_transactions WHERE siteId = ?)
             OR EXISTS (SELECT 1 FROM adjustments WHERE siteId = ?)
             OR EXISTS (SELECT 1 FROM day_logs

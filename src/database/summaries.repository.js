@@ -1,8 +1,7 @@
-// Period totals. Each is the sum of the months that the period touches, less the records in the
-// first and last month that fall outside it, so its cost does not grow with the ledger.
-import { MIN_DATE } from '../domain/constants';
-import { getMonth, getMonthPeriod } from '../domain/dates';
-import { combineConditions, ID_LIST } from './rows';
+// Period totals for workers, sites and cash, from the summary tables.
+import { indexBy } from '../utils/collections';
+import { selectPeriodRows } from './periodRows';
+import { ID_LIST } from './rows';
 
 const WORKER_COLUMNS = [
     'entryCount',
@@ -33,18 +32,22 @@ const CASH_COLUMNS = [
     'bankMinorUnits',
 ];
 
-const WORKER_TOTALS = `
-    ifnull(sum(entryCount), 0) AS entryCount,
+const WORKER_AMOUNT_COLUMNS = WORKER_COLUMNS.filter((column) => column.endsWith('MinorUnits'));
+
+const WORKER_AMOUNTS = `
+    sum(wagesMinorUnits + adjustmentsMinorUnits) AS earnedMinorUnits,
+    sum(advancesMinorUnits) AS advancesMinorUnits,
+    sum(paymentsMinorUnits) AS paymentsMinorUnits`;
+
+const WORKER_TOTALS = `${WORKER_AMOUNTS},
+    sum(entryCount) AS entryCount,
     total(halfDayCount) / 2 AS dayCount,
-    ifnull(sum(absenceCount), 0) AS absenceCount,
-    ifnull(sum(leaveCount), 0) AS leaveCount,
+    sum(absenceCount) AS absenceCount,
+    sum(leaveCount) AS leaveCount,
     total(hoursHundredths) / 100 AS hours,
     total(overtimeHundredths) / 100 AS overtimeHours,
-    ifnull(sum(wagesMinorUnits), 0) AS wagesMinorUnits,
-    ifnull(sum(adjustmentsMinorUnits), 0) AS adjustmentsMinorUnits,
-    ifnull(sum(wagesMinorUnits + adjustmentsMinorUnits), 0) AS earnedMinorUnits,
-    ifnull(sum(advancesMinorUnits), 0) AS advancesMinorUnits,
-    ifnull(sum(paymentsMinorUnits), 0) AS paymentsMinorUnits`;
+    sum(wagesMinorUnits) AS wagesMinorUnits,
+    sum(adjustmentsMinorUnits) AS adjustmentsMinorUnits`;
 
 export const EMPTY_WORKER_TOTALS = {
     entryCount: 0,
@@ -60,81 +63,38 @@ export const EMPTY_WORKER_TOTALS = {
     paymentsMinorUnits: 0,
 };
 
-/** Returns `{ table, sign, condition }` terms whose signed sum is the total for `period`. */
-function listPeriodTerms(prefix, { from, to }) {
-    const summaries = `${prefix}_month_summaries`;
-    const movements = `${prefix}_movements`;
-    const firstMonthStart = getMonthPeriod(getMonth(from)).from;
-    const lastMonthEnd = getMonthPeriod(getMonth(to)).to;
-    // Workers also have all-time rows, which spare a balance the sum over every month.
-    const terms =
-        prefix === 'worker' && from === MIN_DATE
-            ? [
-                  { table: 'worker_summaries', sign: '+', condition: ['true'] },
-                  { table: summaries, sign: '-', condition: ['month > ?', getMonth(to)] },
-              ]
-            : [
-                  {
-                      table: summaries,
-                      sign: '+',
-                      condition: ['month BETWEEN ? AND ?', getMonth(from), getMonth(to)],
-                  },
-              ];
-    if (from > firstMonthStart) {
-        const condition = ['date >= ? AND date < ?', firstMonthStart, from];
-        terms.push({ table: movements, sign: '-', condition });
-    }
-    if (to < lastMonthEnd) {
-        const condition = ['date > ? AND date <= ?', to, lastMonthEnd];
-        terms.push({ table: movements, sign: '-', condition });
-    }
-    return terms;
-}
-
-/** Returns `{ sql, parameters }` of a subquery whose rows sum to the totals for `period`. */
-function selectPeriodRows({ prefix, keys, columns, period, filter = ['true'] }) {
-    const selects = listPeriodTerms(prefix, period).map(({ table, sign, condition }) => {
-        const where = combineConditions([condition, filter]);
-        const month = table.endsWith('_movements') ? 'substr(date, 1, 7) AS month' : 'month';
-        const selection = [
-            ...keys.map((key) => (key === 'month' ? month : key)),
-            ...columns.map((column) => `${sign}${column} AS ${column}`),
-        ];
-        return { ...where, sql: `SELECT ${selection} FROM ${table} WHERE ${where.sql}` };
-    });
-    // A reversed period, such as a future month truncated to today, is empty.
-    const limit = period.from > period.to ? 'LIMIT 0' : '';
-    return {
-        sql: `(${selects.map(({ sql }) => sql).join(' UNION ALL ')} ${limit})`,
-        parameters: selects.flatMap(({ parameters }) => parameters),
-    };
-}
-
 function selectSums(columns) {
     return columns.map((column) => `ifnull(sum(${column}), 0) AS ${column}`).join(', ');
+}
+
+async function sumByWorker(connection, { selection, columns, period, workerIds }) {
+    // For several workers, the unary plus makes SQLite scan the month instead of seeking each one.
+    const filter =
+        workerIds?.length === 1
+            ? ['workerId = ?', workerIds[0]]
+            : [`+workerId IN ${ID_LIST}`, workerIds && JSON.stringify(workerIds)];
+    const keys = ['workerId'];
+    const source = selectPeriodRows({ prefix: 'worker', keys, columns, period, filter });
+    const rows = await connection.execute(
+        `SELECT workerId, ${selection} FROM ${source.sql} GROUP BY workerId`,
+        source.parameters,
+    );
+    return indexBy(rows, (row) => row.workerId);
 }
 
 /**
  * Returns a Map from workerId to totals; a worker with no records may be absent. Advances and
  * payments count on their effective date. Null `workerIds` selects every worker.
  */
-export async function getWorkerTotals(connection, period, workerIds = null) {
-    const filter =
-        workerIds?.length === 1
-            ? ['workerId = ?', workerIds[0]]
-            : [`+workerId IN ${ID_LIST}`, workerIds && JSON.stringify(workerIds)];
-    const source = selectPeriodRows({
-        prefix: 'worker',
-        keys: ['workerId'],
-        columns: WORKER_COLUMNS,
-        period,
-        filter,
-    });
-    const rows = await connection.execute(
-        `SELECT workerId, ${WORKER_TOTALS} FROM ${source.sql} GROUP BY workerId`,
-        source.parameters,
-    );
-    return new Map(rows.map((row) => [row.workerId, row]));
+export function getWorkerTotals(connection, period, workerIds = null) {
+    const columns = WORKER_COLUMNS;
+    return sumByWorker(connection, { selection: WORKER_TOTALS, columns, period, workerIds });
+}
+
+/** Like getWorkerTotals, with only what was earned, advanced and paid. */
+export function getWorkerAmounts(connection, period, workerIds = null) {
+    const columns = WORKER_AMOUNT_COLUMNS;
+    return sumByWorker(connection, { selection: WORKER_AMOUNTS, columns, period, workerIds });
 }
 
 export async function getTotalsForWorker(connection, workerId, period) {

@@ -1,18 +1,9 @@
 // The payroll run: settles and pays a whole crew for one period.
-import { listAssignedRanges, listSiteWorkerIds } from '../database/assignments.repository';
+import { listSiteWorkerIds } from '../database/assignments.repository';
 import { getLastPaymentMethods } from '../database/cashTransactions.repository';
-import { listStoppageDays } from '../database/dayLogs.repository';
-import { listMarkedDays } from '../database/entries.repository';
+import { listUnmarkedSiteDays } from '../database/missingAttendance.queries';
 import { listSettlements } from '../database/settlements.repository';
-import { listSites } from '../database/sites.repository';
-import {
-    getToday,
-    getWeekday,
-    isDateInPeriod,
-    listDates,
-    SUNDAY,
-    truncatePeriod,
-} from '../domain/dates';
+import { getToday, truncatePeriod } from '../domain/dates';
 import { payrollRunSchema } from '../domain/schemas/earnings';
 import { validateInput } from '../domain/schemas/fields';
 import { findUnsettledPeriods } from '../domain/settlement';
@@ -28,33 +19,12 @@ async function getSettlementsByWorker(connection, workerIds, period) {
 
 /** Returns `{ siteId, siteName, dates }` for each active site with a crew and unmarked weekdays. */
 async function listMissingAttendance(connection, period, siteId) {
-    const sites = (await listSites(connection)).filter(
-        (site) => site.status === 'active' && (!siteId || site.id === siteId),
-    );
-    const assignedRanges = groupBy(
-        await listAssignedRanges(connection, period),
-        (row) => row.siteId,
-    );
-    const accountedDays = new Set(
-        [
-            ...(await listMarkedDays(connection, period)),
-            ...(await listStoppageDays(connection, { period })),
-        ].map((day) => day.siteId + day.date),
-    );
-    const workingDates = listDates(period).filter((date) => getWeekday(date) !== SUNDAY);
-    const isMissing = (site, date) =>
-        !accountedDays.has(site.id + date) &&
-        isDateInPeriod(date, { from: site.startDate, to: site.endDate ?? period.to }) &&
-        assignedRanges
-            .get(site.id)
-            ?.some(({ fromDate, toDate }) => fromDate <= date && date <= toDate);
-    return sites
-        .map((site) => ({
-            siteId: site.id,
-            siteName: site.name,
-            dates: workingDates.filter((date) => isMissing(site, date)),
-        }))
-        .filter(({ dates }) => dates.length > 0);
+    const days = await listUnmarkedSiteDays(connection, { period, siteId });
+    return [...groupBy(days, (day) => day.siteId).values()].map((siteDays) => ({
+        siteId: siteDays[0].siteId,
+        siteName: siteDays[0].siteName,
+        dates: siteDays.map((day) => day.date),
+    }));
 }
 
 function hasActivity({ totals }) {

@@ -7,7 +7,7 @@ import { listPayTerms } from '../database/payTerms.repository';
 import { listSettlements } from '../database/settlements.repository';
 import { getTotalsForWorker } from '../database/summaries.repository';
 import { getWorker } from '../database/workers.repository';
-import { MAX_DATE } from '../domain/constants';
+import { MAX_DATE, MIN_DATE } from '../domain/constants';
 import { ALL_DATES, getMonthPeriod, getToday } from '../domain/dates';
 import { findPayTermsOn } from '../domain/worker';
 import { listWorkerBalances } from './shared/workerAccounts';
@@ -32,6 +32,10 @@ export function loadWorkerProfile({ database, clock }, workerId) {
         return {
             ...balance,
             worker,
+            totals: {
+                ...(await getTotalsForWorker(connection, workerId, { from: MIN_DATE, to: today })),
+                ...balance.totals,
+            },
             payTerms: findPayTermsOn(payTermsHistory, today),
             payTermsHistory,
             assignments: await listAssignments(connection, {

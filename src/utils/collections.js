@@ -14,7 +14,11 @@ export function groupBy(items, getKey) {
 }
 
 export function indexBy(items, getKey) {
-    return new Map(items.map((item) => [getKey(item), item]));
+    const index = new Map();
+    for (const item of items) {
+        index.set(getKey(item), item);
+    }
+    return index;
 }
 
 /** Returns true if any key of `changes` has another value in `record`. */

@@ -16,6 +16,7 @@ const TABLE_NAMES = [
     'settlements',
     'worker_summaries',
     'worker_month_summaries',
+    'site_summaries',
     'site_month_summaries',
     'cash_month_summaries',
 ];
@@ -129,6 +130,7 @@ export function checkSummaryRows(tables) {
     return [
         ['worker_summaries', worker, ['workerId']],
         ['worker_month_summaries', worker, ['month', 'workerId']],
+        ['site_summaries', site, ['siteId', 'projectId']],
         ['site_month_summaries', site, ['month', 'siteId', 'projectId']],
         ['cash_month_summaries', cash, ['month']],
     ].flatMap(([name, records, keyColumns]) =>

@@ -3,6 +3,7 @@ import { listScheduledWorkerCash } from '../../database/cashTransactions.reposit
 import { listLaterSettlementEnds } from '../../database/settlements.repository';
 import {
     EMPTY_WORKER_TOTALS,
+    getWorkerAmounts,
     getWorkerTotals,
     listTotalsForPeriods,
 } from '../../database/summaries.repository';
@@ -29,7 +30,7 @@ function sumScheduled(items, type, effectiveAfter = '') {
 
 async function loadAccounts(connection, today, workerIds) {
     const workers = await listWorkers(connection, workerIds);
-    const totals = await getWorkerTotals(connection, { from: MIN_DATE, to: today }, workerIds);
+    const totals = await getWorkerAmounts(connection, { from: MIN_DATE, to: today }, workerIds);
     const scheduled = groupBy(
         await listScheduledWorkerCash(connection, today),
         (item) => item.workerId,
@@ -44,7 +45,7 @@ async function loadAccounts(connection, today, workerIds) {
     });
 }
 
-/** Returns each worker's totals and balance over all dates up to today, scheduled items apart. */
+/** Returns each worker's amounts and balance over all dates up to today, scheduled items apart. */
 export async function listWorkerBalances(connection, { today, workerIds = null }) {
     const accounts = await loadAccounts(connection, today, workerIds);
     return accounts.map(({ worker, effectiveTotals, scheduledItems, allPayments }) => {
@@ -140,7 +141,7 @@ export async function listWorkerStatements(connection, { period: fullPeriod, tod
     const period = truncatePeriod(fullPeriod, today);
     const accounts = await loadAccounts(connection, today, workerIds);
     const periodTotals = await getWorkerTotals(connection, period, workerIds);
-    const closingTotals = await getWorkerTotals(
+    const closingTotals = await getWorkerAmounts(
         connection,
         { from: MIN_DATE, to: period.to },
         workerIds,

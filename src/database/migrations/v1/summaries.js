@@ -1,4 +1,4 @@
-// Format version 1: monthly summary tables, which keep totals independent of the ledger's age.
+// Format version 1: monthly and all-time summary tables, which keep totals independent of the ledger's age.
 //
 // A source states once what a record contributes to a summary, with `record` as its row. That
 // statement yields both the triggers that maintain the summary and a `…_movements` view with one
@@ -160,6 +160,6 @@ export const SUMMARY_STATEMENTS = [
     'CREATE INDEX worker_month_summaries_by_worker ON worker_month_summaries (workerId, month)',
     ...createSummaryTable('worker_summaries', () => WORKER_KEYS, WORKER_SOURCES),
     ...createMonthlySummary('site', SITE_KEYS, SITE_SOURCES),
-    'CREATE INDEX site_month_summaries_by_site ON site_month_summaries (siteId)',
+    ...createSummaryTable('site_summaries', () => SITE_KEYS, SITE_SOURCES),
     ...createMonthlySummary('cash', {}, CASH_SOURCES),
 ];

@@ -166,6 +166,8 @@ export const TABLE_STATEMENTS = [
         ON cash_transactions (date, sequence, signedAmountMinorUnits)`,
     `CREATE INDEX cash_transactions_by_worker
         ON cash_transactions (workerId, effectiveDate) WHERE workerId IS NOT NULL`,
+    `CREATE INDEX cash_transactions_by_worker_and_date
+        ON cash_transactions (workerId, date) WHERE workerId IS NOT NULL`,
     `CREATE INDEX cash_transactions_by_effective_date
         ON cash_transactions (effectiveDate) WHERE workerId IS NOT NULL`,
     `CREATE INDEX cash_transactions_by_site
