@@ -150,6 +150,13 @@ export function updateCashTransaction(
         await recordChanges(connection, clock, [
             { recordType: 'cashTransaction', oldRecord, newRecord },
         ]);
+        // Any other edit leaves a reopened settlement open for the next correction.
+        const paysMore =
+            values.settlementId !== oldRecord.settlementId ||
+            values.amountMinorUnits > oldRecord.amountMinorUnits;
+        if (paysMore) {
+            await closeSettlementIfPaid(connection, clock, settlement);
+        }
     });
 }
 

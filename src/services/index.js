@@ -19,6 +19,7 @@ import * as payTerms from './payTerms.service';
 import * as projects from './projects.service';
 import * as reminders from './reminders.service';
 import * as reports from './reports.service';
+import * as reset from './reset.service';
 import * as restore from './restore.service';
 import * as settings from './settings.service';
 import * as settlements from './settlements.service';
@@ -45,6 +46,7 @@ const SERVICE_MODULES = {
     projects,
     reminders,
     reports,
+    reset,
     restore,
     settings,
     settlements,

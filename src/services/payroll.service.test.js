@@ -1,3 +1,4 @@
+import { createFullPayrollRun } from '../../test/support/createFullPayrollRun';
 import {
     addCash,
     createLedgerWithWorker,
@@ -25,17 +26,8 @@ async function loadRows(services, filter) {
     return (await services.payroll.loadPayrollRun({ period: MARCH, ...filter })).rows;
 }
 
-async function createFullRun(services) {
-    const payments = (await loadRows(services)).map(({ worker, payableMinorUnits }) => ({
-        workerId: worker.id,
-        amountMinorUnits: payableMinorUnits,
-        expectedPayableMinorUnits: payableMinorUnits,
-    }));
-    return { period: MARCH, paymentDate: TODAY, payments };
-}
-
 async function payCrew(services) {
-    await services.payroll.savePayrollRun(await createFullRun(services));
+    await services.payroll.savePayrollRun(await createFullPayrollRun(services, MARCH, TODAY));
 }
 
 it('pays every worker what is payable', async () => {
@@ -84,7 +76,7 @@ it('links the payment to the last settlement when every date is covered', async 
 
 it('stores nothing when the same run is sent twice', async () => {
     const { services, context } = await createCrewLedger();
-    const run = await createFullRun(services);
+    const run = await createFullPayrollRun(services, MARCH, TODAY);
     await services.payroll.savePayrollRun(run);
     const expectedTables = await dumpTables(context);
 

@@ -219,6 +219,16 @@ describe('recording', () => {
     });
 });
 
+it('closes a settlement when its payment is raised to the full amount', async () => {
+    const ledger = await createMarchLedger(3);
+    await settlePeriod(ledger, ledger.worker, MARCH, { amountMinorUnits: 100_000 });
+    const [payment] = (await loadEarnings(ledger, MARCH)).cashTransactions;
+
+    await ledger.services.cash.updateCashTransaction(payment.id, { amountMinorUnits: 300_000 });
+
+    expect(await listStatuses(ledger)).toEqual(['paid']);
+});
+
 describe('deleting', () => {
     it('is refused for a paid settlement', async () => {
         const ledger = await createMarchLedger(3);

@@ -185,7 +185,6 @@ export const TABLE_STATEMENTS = [
         workerId TEXT REFERENCES workers (id) ON DELETE SET NULL,
         siteId TEXT REFERENCES sites (id) ON DELETE SET NULL,
         isEnabled INTEGER NOT NULL CHECK (isEnabled IN (0, 1)),
-        notificationId TEXT,
         acknowledgedAt INTEGER NOT NULL
     ) STRICT`,
 
