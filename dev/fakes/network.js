@@ -1,3 +1,12 @@
+// The connection state.
+
 export function createFakeNetwork() {
-    return {};
+    return {
+        modes: ['online', 'offline'],
+        mode: 'online',
+
+        async checkOffline() {
+            return this.mode === 'offline';
+        },
+    };
 }

@@ -1,1 +1,27 @@
-export default {};
+export default {
+    title: 'Weather',
+    noLocation: 'Add a location to see weather',
+    loading: 'Loading weather…',
+    credit: 'Weather data by Open-Meteo.com',
+    precipitation: '{{value, decimal}} mm',
+    wind: 'wind {{value}} km/h',
+    conditions: {
+        clear: 'Clear',
+        partlyCloudy: 'Partly cloudy',
+        overcast: 'Overcast',
+        fog: 'Fog',
+        drizzle: 'Drizzle',
+        freezingRain: 'Freezing rain',
+        lightRain: 'Light rain',
+        rain: 'Rain',
+        heavyRain: 'Heavy rain',
+        showers: 'Showers',
+        snow: 'Snow',
+        heavySnow: 'Heavy snow',
+        thunderstorm: 'Thunderstorm',
+        hail: 'Hailstorm',
+    },
+    errors: {
+        WEATHER_UNAVAILABLE: 'Weather unavailable offline',
+    },
+};

@@ -1,1 +1,27 @@
-export default {};
+export default {
+    title: 'Hava durumu',
+    noLocation: 'Hava durumu için konum ekleyin',
+    loading: 'Hava durumu alınıyor…',
+    credit: 'Hava verisi: Open-Meteo.com',
+    precipitation: '{{value, decimal}} mm',
+    wind: 'rüzgâr {{value}} km/sa',
+    conditions: {
+        clear: 'Açık',
+        partlyCloudy: 'Parçalı bulutlu',
+        overcast: 'Kapalı',
+        fog: 'Sisli',
+        drizzle: 'Çisenti',
+        freezingRain: 'Donan yağmur',
+        lightRain: 'Hafif yağmur',
+        rain: 'Yağmurlu',
+        heavyRain: 'Kuvvetli yağmur',
+        showers: 'Sağanak',
+        snow: 'Karlı',
+        heavySnow: 'Yoğun kar',
+        thunderstorm: 'Gök gürültülü',
+        hail: 'Dolu',
+    },
+    errors: {
+        WEATHER_UNAVAILABLE: 'Çevrimdışıyken hava durumu alınamıyor',
+    },
+};
