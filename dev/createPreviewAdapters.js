@@ -1,6 +1,5 @@
 // The preview's adapters. A fake with `modes` gets a control beside the phone frame.
 import { idGenerator } from '../src/adapters/idGenerator';
-import { TileMap } from '../src/components/map/TileMap';
 import { createFakeNotifier } from '../test/support/fakes/notifier';
 import { createFakeBiometrics } from './fakes/biometrics';
 import { createFakeClock } from './fakes/clock';
@@ -9,6 +8,7 @@ import { createFakeDocumentPicker } from './fakes/documentPicker';
 import { createFakeFileStore } from './fakes/fileStore';
 import { createFakeKeyStore } from './fakes/keyStore';
 import { createFakeLedgerFile } from './fakes/ledgerFile';
+import { FakeLocationMap } from './fakes/LocationMap';
 import { createFakeLocationSource } from './fakes/locationSource';
 import { createFakeNetwork } from './fakes/network';
 import { createFakePdfRenderer } from './fakes/pdfRenderer';
@@ -31,7 +31,7 @@ export function createPreviewAdapters(parameters) {
         idGenerator,
         keyStore: createFakeKeyStore(localStorage),
         ledgerFile,
-        LocationMap: TileMap,
+        LocationMap: FakeLocationMap,
         locationSource: createFakeLocationSource(),
         network: createFakeNetwork(),
         notifier: createFakeNotifier({ clock }),

@@ -20,6 +20,7 @@ const jsxInJsPlugin = {
 
 export default defineConfig(({ mode }) => ({
     root: resolvePath('.'),
+    publicDir: resolvePath('../src/assets/tiles'),
     plugins: [jsxInJsPlugin],
     define: { __DEV__: mode !== 'production', global: 'globalThis' },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },

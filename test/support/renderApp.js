@@ -1,8 +1,8 @@
 // Renders the whole app on a test's ledger, and drives it as a user does.
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
+import { LocationMap } from '../../src/adapters/LocationMap.android';
 import { createApp } from '../../src/App';
-import { TileMap } from '../../src/components/map/TileMap';
 import { addCleanup } from './cleanups';
 import { DATE_PICKER_TEST_ID, FakeDatePicker } from './fakes/DatePicker';
 
@@ -28,7 +28,7 @@ export async function renderApp({ adapters }) {
     };
     const App = createApp({
         DatePicker: FakeDatePicker,
-        LocationMap: TileMap,
+        LocationMap,
         ...adapters,
         ledgerFile,
     });

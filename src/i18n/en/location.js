@@ -1,1 +1,25 @@
-export default {};
+export default {
+    label: 'Location',
+    hint: 'Used to show the weather at the site.',
+    pickOnMap: 'Pick on the map',
+    useCurrent: 'Use my location',
+    sheetTitle: 'Site location',
+    instructions: 'Move the map until the pin is on the site.',
+    confirm: 'Use this point',
+    skip: 'Skip',
+    openSettings: 'Open settings',
+    map: 'Map',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    mapCredit: 'Natural Earth · GeoNames (CC BY 4.0)',
+    north: '{{degrees}}° N',
+    south: '{{degrees}}° S',
+    east: '{{degrees}}° E',
+    west: '{{degrees}}° W',
+    errors: {
+        LOCATION_DENIED: 'Location permission is off. Pick a point on the map, or skip.',
+        LOCATION_UNAVAILABLE:
+            'Your location is unavailable. Turn on the phone’s location, or pick a point on the map.',
+        LOCATION_TIMEOUT: 'No GPS signal. Try again outdoors, or pick a point on the map.',
+    },
+};

@@ -1,1 +1,25 @@
-export default {};
+export default {
+    label: 'Konum',
+    hint: 'Hava durumu için kullanılır.',
+    pickOnMap: 'Haritadan seç',
+    useCurrent: 'Konumumu kullan',
+    sheetTitle: 'Şantiye konumu',
+    instructions: 'Haritayı kaydırıp iğneyi şantiyeye getirin.',
+    confirm: 'Bu noktayı seç',
+    skip: 'Atla',
+    openSettings: 'Ayarları aç',
+    map: 'Harita',
+    zoomIn: 'Yakınlaştır',
+    zoomOut: 'Uzaklaştır',
+    mapCredit: 'Natural Earth · GeoNames (CC BY 4.0)',
+    north: '{{degrees}}° K',
+    south: '{{degrees}}° G',
+    east: '{{degrees}}° D',
+    west: '{{degrees}}° B',
+    errors: {
+        LOCATION_DENIED: 'Konum izni kapalı. Haritadan bir nokta seçin ya da atlayın.',
+        LOCATION_UNAVAILABLE:
+            'Konumunuz alınamadı. Telefonun konumunu açın ya da haritadan bir nokta seçin.',
+        LOCATION_TIMEOUT: 'GPS sinyali yok. Açık alanda tekrar deneyin ya da haritadan seçin.',
+    },
+};
