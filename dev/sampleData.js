@@ -224,6 +224,23 @@ async function addRecentRecords(services, [{ site, workers }], { today, lastMont
     });
 }
 
+async function addReminders(services, [{ site }], { today, formatName }) {
+    const reminders = [
+        ['Evening attendance', 'attendance', `${today}T17:30`, 'daily', site.id],
+        ['Mid-month advances', 'advance', `${getMonth(today)}-15T09:00`, 'monthly'],
+        ['Pay the crew', 'payment', `${getMonth(today)}-05T10:00`, 'monthly'],
+    ];
+    for (const [title, type, fireAt, repeat, siteId] of reminders) {
+        await services.reminders.createReminder({
+            title: formatName(title),
+            type,
+            fireAt,
+            repeat,
+            siteId,
+        });
+    }
+}
+
 async function createLedger(
     services,
     clock,
@@ -247,6 +264,7 @@ async function createLedger(
     await addMonthOfCash(services, crews, lastMonth, options);
     await payCrews(services, firstMonth);
     await addRecentRecords(services, crews, options);
+    await addReminders(services, crews, options);
 }
 
 export const DATA_SETS = {

@@ -8,13 +8,18 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationSheet, ToastHost } from './components/ds';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { createNotificationStore, recordNotificationEvent } from './context/notificationStore';
 import { RuntimeContext } from './context/RuntimeContext';
 import { createTodayStore, watchToday } from './context/todayStore';
 import { i18n } from './i18n';
+import { LaunchTasks } from './navigation/LaunchTasks';
 import { RootNavigator } from './navigation/RootNavigator';
+import { AppLockGate } from './screens/appLock/AppLockGate';
+import { trackSystemUi } from './screens/appLock/systemUi';
 import { LedgerGate } from './screens/ledger/LedgerGate';
 import { createServiceContext, createServices } from './services';
 import { PAPER_THEME } from './theme/theme';
+import { COLOR_TOKENS } from './theme/tokens';
 
 function followLocale(settingsStore) {
     const applyLocale = ({ settings }) => {
@@ -26,20 +31,43 @@ function followLocale(settingsStore) {
     settingsStore.subscribe(applyLocale);
 }
 
-/** Returns the root component. */
+function handleBackgroundNotifications({ adapters, services, notificationStore }) {
+    adapters.notifier.setBackgroundHandler(async (event) => {
+        recordNotificationEvent(notificationStore, event);
+        if (event.type === 'delivered') {
+            await services.reminders.syncNotificationsInBackground();
+        }
+    });
+}
+
+function watchNotifications({ adapters, notificationStore }) {
+    return adapters.notifier.subscribe((event) =>
+        recordNotificationEvent(notificationStore, event),
+    );
+}
+
+/**
+ * Returns the root component. Call it at the top level of the entry point: it sets the notifier's
+ * background handler, which Android runs without rendering anything.
+ */
 export function createApp(adapters) {
-    const context = createServiceContext(adapters);
+    const { trackedAdapters, consumeSystemUiCall } = trackSystemUi(adapters);
+    const context = createServiceContext(trackedAdapters);
     const runtime = {
         adapters,
         services: createServices(context),
         settingsStore: context.settingsStore,
         todayStore: createTodayStore(adapters.clock),
+        notificationStore: createNotificationStore(),
+        consumeSystemUiCall,
         subscribeToCommits: context.database.subscribeToCommits,
     };
     followLocale(context.settingsStore);
+    handleBackgroundNotifications(runtime);
 
     return function App() {
         useEffect(() => watchToday(runtime.todayStore, adapters.clock), []);
+        useEffect(() => watchNotifications(runtime), []);
 
         return (
             <GestureHandlerRootView style={styles.root}>
@@ -47,15 +75,18 @@ export function createApp(adapters) {
                     <RuntimeContext.Provider value={runtime}>
                         <I18nextProvider i18n={i18n}>
                             <StatusBar barStyle="dark-content" />
-                            <ErrorBoundary>
-                                <PaperProvider theme={PAPER_THEME}>
-                                    <LedgerGate>
-                                        <RootNavigator />
-                                    </LedgerGate>
-                                    <ConfirmationSheet />
-                                </PaperProvider>
-                            </ErrorBoundary>
-                            <ToastHost />
+                            <AppLockGate>
+                                <ErrorBoundary>
+                                    <PaperProvider theme={PAPER_THEME}>
+                                        <LedgerGate>
+                                            <RootNavigator />
+                                        </LedgerGate>
+                                        <ConfirmationSheet />
+                                    </PaperProvider>
+                                </ErrorBoundary>
+                                <ToastHost />
+                                <LaunchTasks />
+                            </AppLockGate>
                         </I18nextProvider>
                     </RuntimeContext.Provider>
                 </SafeAreaProvider>
@@ -65,5 +96,5 @@ export function createApp(adapters) {
 }
 
 const styles = StyleSheet.create({
-    root: { flex: 1 },
+    root: { backgroundColor: COLOR_TOKENS.page, flex: 1 },
 });

@@ -1,5 +1,5 @@
 // The one native stack. Each feature lists its screens in its own routes.js.
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ANALYTICS_ROUTES } from '../screens/analytics/routes';
@@ -9,6 +9,7 @@ import { CASH_ROUTES } from '../screens/cash/routes';
 import { EARNINGS_ROUTES } from '../screens/earnings/routes';
 import { HISTORY_ROUTES } from '../screens/history/routes';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ReminderProvider } from '../screens/reminders/ReminderProvider';
 import { REMINDER_ROUTES } from '../screens/reminders/routes';
 import { REPORT_ROUTES } from '../screens/reports/routes';
 import { SETTINGS_ROUTES } from '../screens/settings/routes';
@@ -37,13 +38,20 @@ const ROUTES = {
 const SCREEN_OPTIONS = { headerShown: false };
 
 export function RootNavigator() {
+    const navigationRef = useNavigationContainerRef();
     return (
-        <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
-            <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-                {Object.entries(ROUTES).map(([name, component]) => (
-                    <Stack.Screen key={name} name={name} component={component} />
-                ))}
-            </Stack.Navigator>
-        </NavigationContainer>
+        <ReminderProvider navigationRef={navigationRef}>
+            <NavigationContainer
+                ref={navigationRef}
+                theme={NAVIGATION_THEME}
+                documentTitle={{ enabled: false }}
+            >
+                <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+                    {Object.entries(ROUTES).map(([name, component]) => (
+                        <Stack.Screen key={name} name={name} component={component} />
+                    ))}
+                </Stack.Navigator>
+            </NavigationContainer>
+        </ReminderProvider>
     );
 }

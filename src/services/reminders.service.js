@@ -201,3 +201,8 @@ export async function openNotificationSettings({ notifier }) {
 export function openExactAlarmSettings({ notifier }) {
     return notifier.openExactAlarmSettings();
 }
+
+/** Resolves the id of the notification whose tap launched the app, or null. */
+export function getLaunchNotificationId({ notifier }) {
+    return notifier.getLaunchNotificationId();
+}

@@ -6,7 +6,6 @@ export default {
     past: 'Past',
     tomorrow: 'Tomorrow',
     switchLabel: 'Remind me: {{title}}',
-    open: 'Open: {{title}}',
     dismiss: 'Dismiss: {{title}}',
     closeBanner: 'Close reminder',
     notOpened: 'Could not open the reminder',

@@ -6,7 +6,6 @@ export default {
     past: 'Geçmiş',
     tomorrow: 'Yarın',
     switchLabel: 'Hatırlat: {{title}}',
-    open: 'Aç: {{title}}',
     dismiss: 'Tamam: {{title}}',
     closeBanner: 'Hatırlatıcıyı gizle',
     notOpened: 'Hatırlatıcı açılamadı',

@@ -1,1 +1,4 @@
-export const REMINDER_ROUTES = {};
+import { ReminderFormScreen } from './ReminderFormScreen';
+import { RemindersScreen } from './RemindersScreen';
+
+export const REMINDER_ROUTES = { Reminders: RemindersScreen, ReminderForm: ReminderFormScreen };
