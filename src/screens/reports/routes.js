@@ -1,1 +1,3 @@
-export const REPORT_ROUTES = {};
+import { ReportsScreen } from './ReportsScreen';
+
+export const REPORT_ROUTES = { Reports: ReportsScreen };

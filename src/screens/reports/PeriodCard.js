@@ -1,0 +1,30 @@
+// A report's period: the usual ones in one tap, and any other through the box.
+import { useTranslation } from 'react-i18next';
+
+import { SegmentedChoice } from '../../components/ds';
+import { FormCard } from '../../components/form';
+import { useToday } from '../../context/RuntimeContext';
+import { getPresetPeriod } from '../../domain/periodPresets';
+import { PeriodBox } from './PeriodBox';
+
+const PRESETS = ['thisMonth', 'lastMonth', 'thisYear'];
+
+export function PeriodCard({ period, onChange }) {
+    const { t } = useTranslation();
+    const today = useToday();
+    const selectedPreset = PRESETS.find((preset) => {
+        const { from, to } = getPresetPeriod(preset, today);
+        return from === period.from && to === period.to;
+    });
+    return (
+        <FormCard title={t('common.period')}>
+            <SegmentedChoice
+                label={t('common.period')}
+                options={PRESETS.map((value) => ({ value, label: t(`terms.period.${value}`) }))}
+                value={selectedPreset}
+                onChange={(preset) => onChange(getPresetPeriod(preset, today))}
+            />
+            <PeriodBox period={period} onChange={onChange} />
+        </FormCard>
+    );
+}
