@@ -53,3 +53,19 @@ export const payrollRunSchema = z.object({
             'WORKER_REPEATED',
         ),
 });
+
+/** The form for one worker's line of a payroll run. */
+export const payrollLineSchema = workerPaymentSchema.pick({ amountMinorUnits: true, method: true });
+
+export const payrollConfirmationSchema = payrollRunSchema.pick({ paymentDate: true });
+
+const paymentDetailsSchema = settlementSchema.pick({ method: true, paymentDate: true });
+
+/** The settlement form takes a typed amount only for a partial payment. */
+export const settlementFormSchema = z.discriminatedUnion('paymentType', [
+    paymentDetailsSchema.extend({ paymentType: z.enum(['full', 'none']) }),
+    paymentDetailsSchema.extend({
+        paymentType: z.literal('partial'),
+        amountMinorUnits: amountSchema,
+    }),
+]);

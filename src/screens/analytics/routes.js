@@ -1,1 +1,3 @@
-export const ANALYTICS_ROUTES = {};
+import { AnalyticsScreen } from './AnalyticsScreen';
+
+export const ANALYTICS_ROUTES = { Analytics: AnalyticsScreen };

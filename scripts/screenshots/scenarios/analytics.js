@@ -1,0 +1,38 @@
+async function choosePeriod(app, preset) {
+    await app.tap(new RegExp(`^${app.t('common.period')}:`));
+    await app.tap(app.t(`terms.period.${preset}`));
+}
+
+/** Captures the list in `pageCount` steps of 450 dp. */
+async function capturePages(app, capture, stateName, pageCount) {
+    await app.waitForText(app.t('analytics.siteCost.title'));
+    for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
+        await capture(`${stateName}-${pageNumber}`);
+        await app.page.mouse.move(180, 330);
+        await app.page.mouse.wheel(0, 450);
+    }
+}
+
+export default [
+    ...['sample', 'extreme'].map((data) => ({
+        name: `analytics-${data}`,
+        data,
+        async run(app, capture) {
+            await app.tap(app.t('home.analytics'));
+            await capturePages(app, capture, 'six-months', 5);
+            await choosePeriod(app, 'thisMonth');
+            await capturePages(app, capture, 'one-month', 2);
+        },
+    })),
+    {
+        name: 'analytics-empty',
+        async run(app, capture) {
+            await app.tap(app.t('home.analytics'));
+            await app.waitForText(app.t('analytics.empty.title'));
+            await capture('no-records');
+            await app.setMode('ledgerFile', 'readError');
+            await choosePeriod(app, 'allDates');
+            await capture('read-error');
+        },
+    },
+];

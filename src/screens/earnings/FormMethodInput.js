@@ -1,0 +1,19 @@
+// The `method` field of a payment: cash or bank.
+import { useTranslation } from 'react-i18next';
+
+import { FormChoiceInput } from '../../components/form';
+import { PAYMENT_METHODS } from '../../domain/constants';
+
+export function FormMethodInput({ form }) {
+    const { t } = useTranslation();
+    return (
+        <FormChoiceInput
+            isGrid
+            form={form}
+            name="method"
+            control="segments"
+            label={t('earnings.method')}
+            options={PAYMENT_METHODS.map((value) => ({ value, label: t(`terms.method.${value}`) }))}
+        />
+    );
+}

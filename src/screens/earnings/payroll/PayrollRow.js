@@ -1,0 +1,117 @@
+// One worker in a payroll run: a checkbox, what the amount consists of, and the amount.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, FeatherIcon, ListRow, PressableArea } from '../../../components/ds';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails } from '../../../i18n/labels';
+import { COLOR_TOKENS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
+import { getDebtLabel } from '../earningsLabels';
+import { listLaterAmounts } from '../statementLines';
+
+/** `26 days · advances ₺5,000 · carried in ₺3,000` */
+function getDetails(t, { formatShortMoney }, line) {
+    const { worker, totals } = line;
+    const describeAmount = (key, minorUnits) =>
+        minorUnits !== 0 &&
+        t(`earnings.payroll.details.${key}`, { amount: formatShortMoney(minorUnits) });
+    return joinDetails(
+        !worker.isActive && t('common.inactive'),
+        t('common.dayCount', { count: totals.dayCount }),
+        describeAmount('adjustments', totals.adjustmentsMinorUnits),
+        describeAmount('advances', totals.advancesMinorUnits),
+        describeAmount('previousBalance', line.previousBalanceMinorUnits),
+        !line.isDone && describeAmount('payments', totals.paymentsMinorUnits),
+        ...(line.isDone ? [] : listLaterAmounts(line)).map(({ id, minorUnits }) =>
+            describeAmount(id, id === 'laterSettled' ? minorUnits : -minorUnits),
+        ),
+    );
+}
+
+export function PayrollRow({ line, onToggle, onPress }) {
+    const { t } = useTranslation();
+    const formatters = useFormatters();
+    const { worker, isSelected, amountMinorUnits, payableMinorUnits } = line;
+    const hasDebt = line.signedPayableMinorUnits < 0;
+    const subtitle = (
+        <>
+            <AppText variant="secondary" tone={hasDebt ? 'warning' : undefined}>
+                {hasDebt ? getDebtLabel(t, formatters, line) : getDetails(t, formatters, line)}
+            </AppText>
+            {!line.isDone && payableMinorUnits === 0 && line.scheduledPaymentsMinorUnits > 0 ? (
+                <AppText variant="secondary" tone="info">
+                    {t('earnings.paymentScheduled')}
+                </AppText>
+            ) : null}
+            {!line.isDone && amountMinorUnits !== payableMinorUnits ? (
+                <AppText variant="secondary" tone="accent">
+                    {t('earnings.payroll.changedFrom', {
+                        amount: formatters.formatShortMoney(payableMinorUnits),
+                    })}
+                </AppText>
+            ) : null}
+        </>
+    );
+
+    if (line.isDone) {
+        return (
+            <ListRow
+                title={worker.name}
+                subtitle={subtitle}
+                value={formatters.formatMoney(line.totals.paymentsMinorUnits)}
+                valueCaption={t('terms.settlementStatus.paid')}
+                onPress={onPress}
+            />
+        );
+    }
+    return (
+        <View>
+            <ListRow
+                leading={<View style={styles.checkboxSpace} />}
+                title={worker.name}
+                subtitle={subtitle}
+                value={formatters.formatMoney(amountMinorUnits)}
+                valueTone={isSelected ? undefined : 'neutral'}
+                valueCaption={amountMinorUnits > 0 ? t(`terms.method.${line.method}`) : null}
+                accessibilityHint={t('earnings.payroll.rowHint')}
+                onPress={onPress}
+            />
+            <PressableArea
+                role="checkbox"
+                aria-checked={isSelected}
+                label={t('earnings.payroll.include', { workerName: worker.name })}
+                style={styles.checkboxTarget}
+                contentStyle={[styles.checkbox, isSelected && styles.checked]}
+                onPress={onToggle}
+            >
+                {isSelected ? (
+                    <FeatherIcon name="check" size={16} color={COLOR_TOKENS.textOnAccent} />
+                ) : null}
+            </PressableArea>
+        </View>
+    );
+}
+
+const CHECKBOX_SIZE = 22;
+
+// The checkbox lies over the row, since a screen reader cannot reach a control inside a button.
+const styles = StyleSheet.create({
+    checkboxSpace: { width: CHECKBOX_SIZE },
+    checkboxTarget: {
+        height: '100%',
+        justifyContent: 'center',
+        paddingLeft: SPACING.lg,
+        position: 'absolute',
+        width: TOUCH_TARGET_SIZE,
+    },
+    checkbox: {
+        alignItems: 'center',
+        borderColor: COLOR_TOKENS.textMuted,
+        borderRadius: 6,
+        borderWidth: 1.5,
+        height: CHECKBOX_SIZE,
+        justifyContent: 'center',
+        width: CHECKBOX_SIZE,
+    },
+    checked: { backgroundColor: COLOR_TOKENS.accent, borderColor: COLOR_TOKENS.accent },
+});

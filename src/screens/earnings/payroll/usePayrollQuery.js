@@ -1,0 +1,28 @@
+// Loads a payroll run. Without `period` it takes last month, or this month if last month has no
+// rows, and keeps that choice on every reload.
+import { useRef } from 'react';
+
+import { useServices, useToday } from '../../../context/RuntimeContext';
+import { getPresetPeriod } from '../../../domain/periodPresets';
+import { useAsyncQuery } from '../../../hooks/useAsyncQuery';
+
+export function usePayrollQuery({ period, siteId, isEnabled }) {
+    const { loadPayrollRun } = useServices().payroll;
+    const today = useToday();
+    const defaultPeriod = useRef(null);
+
+    async function loadRun() {
+        if (!period && !defaultPeriod.current) {
+            const lastMonth = getPresetPeriod('lastMonth', today);
+            const run = await loadPayrollRun({ period: lastMonth, siteId });
+            if (run.rows.length > 0) {
+                defaultPeriod.current = lastMonth;
+                return run;
+            }
+            defaultPeriod.current = getPresetPeriod('thisMonth', today);
+        }
+        return loadPayrollRun({ period: period ?? defaultPeriod.current, siteId });
+    }
+
+    return useAsyncQuery(loadRun, [period, siteId], { isEnabled });
+}

@@ -1,0 +1,62 @@
+// A worker's statement as AmountRow props. A total is the sum of the lines above it, back to and
+// including the previous total of its section.
+import { joinDetails } from '../../i18n/labels';
+
+/** Returns `{ id, minorUnits }` for each non-zero change to the result from after the period. */
+export function listLaterAmounts(statement) {
+    return [
+        { id: 'laterSettled', minorUnits: statement.laterSettledMinorUnits },
+        { id: 'laterAdvances', minorUnits: -statement.laterAdvancesMinorUnits },
+        { id: 'laterPayments', minorUnits: -statement.laterPaymentsMinorUnits },
+        { id: 'laterScheduled', minorUnits: -statement.laterScheduledMinorUnits },
+    ].filter(({ minorUnits }) => minorUnits !== 0);
+}
+
+function listPeriodLines(t, formatters, { totals, adjustments, netMinorUnits }) {
+    return [
+        { id: 'wages', minorUnits: totals.wagesMinorUnits },
+        ...adjustments.map(({ id, type, date, reason, signedAmountMinorUnits }) => ({
+            id,
+            adjustmentId: id,
+            title: t(`terms.adjustmentType.${type}`),
+            subtitle: joinDetails(formatters.formatDay(date), reason),
+            minorUnits: signedAmountMinorUnits,
+        })),
+        { id: 'gross', minorUnits: totals.earnedMinorUnits, isTotal: true },
+        { id: 'advances', minorUnits: -totals.advancesMinorUnits },
+        { id: 'payments', minorUnits: -totals.paymentsMinorUnits },
+        { id: 'net', minorUnits: netMinorUnits, isTotal: true },
+    ];
+}
+
+function listPayableLines(statement) {
+    const { signedPayableMinorUnits } = statement;
+    const debtLines = [
+        { id: 'balance', minorUnits: signedPayableMinorUnits, isTotal: true },
+        { id: 'carriedForward', minorUnits: -signedPayableMinorUnits },
+    ];
+    return [
+        { id: 'previousBalance', minorUnits: statement.previousBalanceMinorUnits },
+        { id: 'periodNet', minorUnits: statement.netMinorUnits },
+        ...listLaterAmounts(statement),
+        ...(signedPayableMinorUnits < 0 ? debtLines : []),
+        { id: 'payable', minorUnits: statement.payableMinorUnits, isTotal: true },
+    ];
+}
+
+/** `earnings` is the result of loadEarnings. Each line also has an `id` and a `sectionTitle`. */
+export function listStatementLines(t, formatters, earnings) {
+    const addTitles = (sectionTitle, lines) =>
+        lines.map((line) => ({
+            ...line,
+            sectionTitle,
+            title: line.title ?? t(`earnings.lines.${line.id}`),
+        }));
+    return [
+        ...addTitles(
+            formatters.formatPeriod(earnings.period),
+            listPeriodLines(t, formatters, earnings),
+        ),
+        ...addTitles(t('earnings.payableSection'), listPayableLines(earnings)),
+    ];
+}
