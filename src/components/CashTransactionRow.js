@@ -20,11 +20,21 @@ const TYPE_ICONS = {
     transfer: 'repeat',
 };
 
+const CATEGORY_ICONS = new Map([
+    [OPENING_CASH_CATEGORY, 'flag'],
+    ['@equipment', 'tool'],
+    ['@transport', 'truck'],
+    ['@fuel', 'droplet'],
+    ['@meals', 'coffee'],
+    ['@lodging', 'home'],
+    ['@taxes', 'file-text'],
+]);
+
 function getIcon({ type, category }, isScheduled) {
     if (isScheduled) {
         return 'clock';
     }
-    return category === OPENING_CASH_CATEGORY ? 'flag' : TYPE_ICONS[type];
+    return CATEGORY_ICONS.get(category) ?? TYPE_ICONS[type];
 }
 
 /** `isInCashBook` shows the worker and the running balance; elsewhere the row shows its date. */

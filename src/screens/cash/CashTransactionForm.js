@@ -87,7 +87,7 @@ export function CashTransactionForm({ cashTransaction, prefilledValues }) {
                     name="amountMinorUnits"
                     label={t('common.amount')}
                 />
-                {isTransfer ? null : <CategoryInput form={form} type={type} />}
+                {isTransfer || isWorkerType ? null : <CategoryInput form={form} type={type} />}
                 <FormChoiceInput
                     form={form}
                     name="method"
@@ -113,6 +113,7 @@ export function CashTransactionForm({ cashTransaction, prefilledValues }) {
                 {isTransfer || category === OPENING_CASH_CATEGORY ? null : (
                     <FormSiteInput isOptional form={form} projectName="projectId" />
                 )}
+                {isWorkerType ? <CategoryInput form={form} type={type} /> : null}
                 <FormTextInput
                     isOptional
                     multiline

@@ -36,10 +36,12 @@ export function WorkerBalancePreview({ form, cashTransaction }) {
     function renderBalance(phase, minorUnits) {
         const isOwedByWorker = minorUnits < 0;
         const align = phase === 'after' ? 'right' : 'left';
+        const label = t(`cash.form.${isOwedByWorker ? 'owedByWorker' : 'owedToWorker'}.${phase}`);
+        const amount = minorUnits === undefined ? '—' : formatMoney(Math.abs(minorUnits));
         return (
-            <View accessible style={styles.balance}>
+            <View accessible aria-label={`${label}: ${amount}`} style={styles.balance}>
                 <AppText variant="caption" align={align}>
-                    {t(`cash.form.${isOwedByWorker ? 'owedByWorker' : 'owedToWorker'}.${phase}`)}
+                    {label}
                 </AppText>
                 <AppText
                     isNumeric
@@ -47,7 +49,7 @@ export function WorkerBalancePreview({ form, cashTransaction }) {
                     align={align}
                     tone={isOwedByWorker ? 'warning' : undefined}
                 >
-                    {minorUnits === undefined ? '—' : formatMoney(Math.abs(minorUnits))}
+                    {amount}
                 </AppText>
             </View>
         );

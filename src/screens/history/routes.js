@@ -1,1 +1,3 @@
-export const HISTORY_ROUTES = {};
+import { HistoryScreen } from './HistoryScreen';
+
+export const HISTORY_ROUTES = { History: HistoryScreen };

@@ -1,3 +1,9 @@
+import { SiteDetailScreen } from './SiteDetailScreen';
 import { SiteFormScreen } from './SiteFormScreen';
+import { SitesScreen } from './SitesScreen';
 
-export const SITE_ROUTES = { SiteForm: SiteFormScreen };
+export const SITE_ROUTES = {
+    Sites: SitesScreen,
+    SiteDetail: SiteDetailScreen,
+    SiteForm: SiteFormScreen,
+};

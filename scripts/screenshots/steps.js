@@ -1,0 +1,18 @@
+// Steps that several scenarios share.
+
+/** Matches a select box or a chip, whose accessible name is `label: value`. */
+export function matchFieldName(label) {
+    return new RegExp(`^${label}:`);
+}
+
+export async function openCashBook(app) {
+    await app.tap(app.t('home.cashBook'));
+    await app.waitForText(app.t('cash.book.in'));
+}
+
+/** Makes reads fail, runs `startLoad`, and waits for the failure state. */
+export async function showReadError(app, startLoad) {
+    await app.setMode('ledgerFile', 'readError');
+    await startLoad();
+    await app.waitForText(app.t('common.loadFailed'));
+}
