@@ -6,6 +6,7 @@ import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetRegistration } from '../../context/sheetStore';
 import { COLOR_TOKENS, RADII, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
@@ -26,6 +27,7 @@ export function BottomSheet({
 }) {
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
+    useSheetRegistration();
 
     useEffect(() => {
         if (!keepsKeyboard) {
