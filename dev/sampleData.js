@@ -267,8 +267,42 @@ async function createLedger(
     await addReminders(services, crews, options);
 }
 
+/** Twenty sites over two years. Last month has one site, and this month only a deduction. */
+async function createManySites(services, clock) {
+    const today = getToday(clock);
+    const getMonthStart = (monthCount) => `${shiftMonth(getMonth(today), monthCount)}-01`;
+    const startDate = getMonthStart(-20);
+    const worker = await services.workers.createWorker({
+        name: 'Ali Yıldız',
+        type: 'subcontractor',
+        rateMinorUnits: 100_000,
+        startDate,
+    });
+    const addAdjustment = (type, values) =>
+        services.adjustments.addAdjustment({
+            ...values,
+            workerId: worker.id,
+            type,
+            reason: 'Roof',
+        });
+    for (let index = 0; index < 20; index += 1) {
+        const name = `${LAST_NAMES[index % LAST_NAMES.length]} Residences, phase ${index + 1}`;
+        const site = await services.sites.createSite({ name, startDate });
+        const createValues = (seed) => ({
+            siteId: site.id,
+            date: getMonthStart(index - 20),
+            amountMinorUnits: (getPercentile(index + 1, seed) + 1) * 500_000,
+        });
+        await addAdjustment('lumpSum', createValues(1));
+        await services.cash.addCashTransaction({ ...createValues(2), type: 'expense' });
+        await services.cash.addCashTransaction({ ...createValues(3), type: 'income' });
+    }
+    await addAdjustment('deduction', { date: today, amountMinorUnits: 250_000 });
+}
+
 export const DATA_SETS = {
     empty: async () => {},
+    manySites: (services, { clock }) => createManySites(services, clock),
     sample: (services, { clock }) => createLedger(services, clock, {}),
     /** 80-character names and nine-digit amounts. */
     extreme: (services, { clock }) =>
