@@ -1,10 +1,21 @@
 // Assigns workers to sites and projects, and moves them.
-import { endAssignments, insertAssignments } from '../database/assignments.repository';
+import {
+    endAssignments,
+    insertAssignments,
+    listAssignments,
+} from '../database/assignments.repository';
 import { getWorker, updateWorkerRow } from '../database/workers.repository';
+import { MAX_DATE } from '../domain/constants';
 import { getLaterDate, getToday } from '../domain/dates';
 import { LedgerError } from '../domain/errors';
 import { validateInput } from '../domain/schemas/fields';
 import { assignmentSchema } from '../domain/schemas/worker';
+
+/** Returns the current and later assignments of the worker, or of everyone without `workerId`. */
+export function listCurrentAssignments({ database, clock }, workerId) {
+    const period = { from: getToday(clock), to: MAX_DATE };
+    return database.runExclusive((connection) => listAssignments(connection, { period, workerId }));
+}
 
 /** Assigns the worker from `fromDate`. A move also makes the site the worker's default site. */
 export async function assignWorker({ database, idGenerator }, workerId, input) {

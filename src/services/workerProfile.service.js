@@ -6,13 +6,13 @@ import { listEntries } from '../database/entries.repository';
 import { listPayTerms } from '../database/payTerms.repository';
 import { listSettlements } from '../database/settlements.repository';
 import { getTotalsForWorker } from '../database/summaries.repository';
-import { getWorker } from '../database/workers.repository';
+import { getWorker, hasWorkerRecords } from '../database/workers.repository';
 import { MAX_DATE, MIN_DATE } from '../domain/constants';
 import { ALL_DATES, getMonthPeriod, getToday } from '../domain/dates';
 import { findPayTermsOn } from '../domain/worker';
 import { listWorkerBalances } from './shared/workerAccounts';
 
-const RECENT_TRANSACTION_COUNT = 10;
+const RECENT_TRANSACTION_COUNT = 5;
 
 /** Returns `{ worker, totals, balanceMinorUnits, scheduled…MinorUnits }` up to today. */
 export function getWorkerBalance({ database, clock }, workerId) {
@@ -38,6 +38,7 @@ export function loadWorkerProfile({ database, clock }, workerId) {
             },
             payTerms: findPayTermsOn(payTermsHistory, today),
             payTermsHistory,
+            hasRecords: await hasWorkerRecords(connection, workerId),
             assignments: await listAssignments(connection, {
                 period: { from: today, to: MAX_DATE },
                 workerId,

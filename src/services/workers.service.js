@@ -1,67 +1,24 @@
 // Workers: their list, details and life cycle.
-import {
-    endAssignments,
-    insertAssignments,
-    listAssignments,
-    moveFirstAssignments,
-} from '../database/assignments.repository';
-import { getEntryDateRange } from '../database/entries.repository';
-import { insertPayTerms } from '../database/payTerms.repository';
-import { listSettlements } from '../database/settlements.repository';
+import { endAssignments, insertAssignments } from '../database/assignments.repository';
 import * as workersRepository from '../database/workers.repository';
-import { pickPayTerms } from '../domain/attendance';
-import { MAX_IMPORTED_WORKER_COUNT, MIN_DATE } from '../domain/constants';
-import { ALL_DATES, getLaterDate, getToday } from '../domain/dates';
-import { assertWarningAccepted, LedgerError } from '../domain/errors';
+import { MAX_IMPORTED_WORKER_COUNT } from '../domain/constants';
+import { parseCrewList } from '../domain/crewList';
+import { planCrewImport } from '../domain/crewListPlan';
+import { getToday } from '../domain/dates';
+import { LedgerError } from '../domain/errors';
 import { validateInput } from '../domain/schemas/fields';
-import { newWorkerSchema, workerDetailsSchema } from '../domain/schemas/worker';
-import { normalizeSearchText } from '../domain/search';
+import { crewImportSchema, newWorkerSchema, workerDetailsSchema } from '../domain/schemas/worker';
 import { toWorkerDetails, toWorkerFields } from '../domain/worker';
 import { indexBy } from '../utils/collections';
-import { recordChanges } from './shared/historyEvents';
 import { listWorkerBalances as listBalances } from './shared/workerAccounts';
-
-function createDefaultAssignment(idGenerator, worker, fromDate) {
-    return {
-        id: idGenerator.generateId(),
-        workerId: worker.id,
-        siteId: worker.defaultSiteId,
-        fromDate: getLaterDate(fromDate, worker.startDate),
-    };
-}
-
-async function insertNewWorkers(connection, idGenerator, valuesList) {
-    const workers = valuesList.map((values) => ({
-        ...toWorkerFields(values),
-        id: idGenerator.generateId(),
-        isActive: true,
-    }));
-    await workersRepository.insertWorkers(connection, workers);
-    await insertPayTerms(
-        connection,
-        workers.map((worker, index) => ({
-            workerId: worker.id,
-            effectiveFrom: MIN_DATE,
-            ...pickPayTerms(valuesList[index]),
-        })),
-    );
-    await insertAssignments(
-        connection,
-        workers
-            .filter((worker) => worker.defaultSiteId)
-            .map((worker) => createDefaultAssignment(idGenerator, worker, worker.startDate)),
-    );
-    return workers;
-}
-
-async function assertDuplicateNameAccepted(connection, name, writeOptions) {
-    const isDuplicate = (worker) => normalizeSearchText(worker.name) === normalizeSearchText(name);
-    if ((await workersRepository.listWorkers(connection)).some(isDuplicate)) {
-        assertWarningAccepted(writeOptions, 'WORKER_NAME_TAKEN', `a worker is named "${name}"`, {
-            workerName: name,
-        });
-    }
-}
+import {
+    applyDefaultSite,
+    applyStartDate,
+    assertDuplicateNameAccepted,
+    createDefaultAssignment,
+    insertNewWorkers,
+    recordOpeningBalanceChange,
+} from './shared/workerWrites';
 
 /** `filter` is `{ searchText, siteId, isActive }`, each optional. */
 export function searchWorkers({ database, clock }, filter = {}) {
@@ -100,6 +57,18 @@ export async function createWorker({ database, idGenerator }, input, writeOption
     });
 }
 
+/** Returns the rows of planCrewImport for a pasted crew list, and writes nothing. */
+export async function previewCrewImport({ database, settingsStore }, input) {
+    const { text, ...sharedValues } = validateInput(crewImportSchema, input);
+    const { locale, currency, defaultOvertimeMultiplier } = settingsStore.getState().settings;
+    const lines = parseCrewList(text, { locale, currency });
+    const existingWorkers = await database.runExclusive(workersRepository.listWorkers);
+    return planCrewImport(lines, existingWorkers, {
+        ...sharedValues,
+        overtimeMultiplier: defaultOvertimeMultiplier,
+    });
+}
+
 /** Creates all of the workers or none. The caller has shown duplicate names already. */
 export async function createWorkers({ database, idGenerator }, inputs) {
     if (inputs.length > MAX_IMPORTED_WORKER_COUNT) {
@@ -112,58 +81,6 @@ export async function createWorkers({ database, idGenerator }, inputs) {
     return database.runInTransaction((connection) =>
         insertNewWorkers(connection, idGenerator, valuesList),
     );
-}
-
-async function applyStartDate(connection, worker) {
-    const entryRange = await getEntryDateRange(connection, worker.id, MIN_DATE);
-    if (entryRange && entryRange.from < worker.startDate) {
-        throw new LedgerError(
-            'START_AFTER_FIRST_ENTRY',
-            `startDate ${worker.startDate} is after the entry on ${entryRange.from}`,
-            { field: 'startDate', date: entryRange.from },
-        );
-    }
-    await moveFirstAssignments(connection, [worker.id], worker.startDate);
-}
-
-/** Moves the worker from the old default site to the new one today. Other sites stay. */
-async function applyDefaultSite(connection, { clock, idGenerator }, oldWorker, worker) {
-    const workerId = worker.id;
-    const assignments = await listAssignments(connection, { period: ALL_DATES, workerId });
-    const date = assignments.length === 0 ? worker.startDate : getToday(clock);
-    if (oldWorker.defaultSiteId) {
-        await endAssignments(connection, { workerId, siteId: oldWorker.defaultSiteId, date });
-    }
-    const isAssigned = assignments.some(
-        ({ siteId, toDate }) => siteId === worker.defaultSiteId && toDate === null,
-    );
-    if (worker.defaultSiteId && !isAssigned) {
-        await endAssignments(connection, { workerId, siteId: worker.defaultSiteId, date });
-        await insertAssignments(connection, [createDefaultAssignment(idGenerator, worker, date)]);
-    }
-}
-
-async function recordOpeningBalanceChange(connection, clock, oldWorker, worker, writeOptions) {
-    const workerId = worker.id;
-    const settlements = await listSettlements(connection, {
-        workerIds: [workerId],
-        period: ALL_DATES,
-    });
-    if (settlements.length > 0) {
-        assertWarningAccepted(
-            writeOptions,
-            'OPENING_BALANCE_AFTER_SETTLEMENT',
-            `workerId=${workerId} has settlements`,
-            { workerName: worker.name },
-        );
-    }
-    await recordChanges(connection, clock, [
-        {
-            recordType: 'openingBalance',
-            oldRecord: { ...oldWorker, workerId },
-            newRecord: { ...worker, workerId },
-        },
-    ]);
 }
 
 /** Changes anything but the pay terms. Fields missing from `changes` keep their values. */

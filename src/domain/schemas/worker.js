@@ -22,6 +22,8 @@ import {
     shortTextSchema,
 } from './fields';
 
+export const OPENING_DIRECTIONS = ['owedToWorker', 'owedByWorker'];
+
 export const rateSchema = createMoneySchema(MAX_RATE_MINOR_UNITS, 'RATE_TOO_LARGE');
 export const overtimeMultiplierSchema = createDecimalSchema(1, 3, 'MULTIPLIER_OUT_OF_RANGE');
 const standardHoursSchema = createDecimalSchema(
@@ -47,10 +49,19 @@ export const workerDetailsSchema = z.object({
     startDate: dateSchema,
     notes: noteSchema,
     openingAmountMinorUnits: amountOrZeroSchema.nullable().default(null),
-    openingDirection: createEnumSchema(['owedToWorker', 'owedByWorker']).default('owedToWorker'),
+    openingDirection: createEnumSchema(OPENING_DIRECTIONS).default('owedToWorker'),
 });
 
 export const newWorkerSchema = workerDetailsSchema.extend(payTermsSchema.shape);
+
+export const crewImportSchema = z.object({
+    text: z.string().regex(/\S/, 'CREW_LIST_EMPTY'),
+    defaultSiteId: optionalIdSchema,
+    payBasis: payTermsSchema.shape.payBasis,
+    /** For the lines that give no rate. */
+    rateMinorUnits: rateSchema.nullable().default(null),
+    startDate: dateSchema,
+});
 
 export const assignmentSchema = z.object({
     siteId: idSchema,
@@ -58,4 +69,8 @@ export const assignmentSchema = z.object({
     fromDate: dateSchema,
     /** True moves the worker; false adds a site beside the current ones. */
     endsOtherAssignments: z.boolean().default(true),
+});
+
+export const workerAssignmentSchema = assignmentSchema.extend({
+    workerId: z.string('WORKER_REQUIRED'),
 });

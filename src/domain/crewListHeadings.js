@@ -1,0 +1,64 @@
+// Recognizes the rows of a crew list that name no worker: column headers, titles and totals.
+import { splitCells } from './crewListRows';
+import { normalizeSearchText } from './search';
+
+const DELIMITERS = ['\t', ';', '|', ','];
+
+// The patterns match the output of toWords.
+const COLUMN_PATTERNS = {
+    name: /^((isci|iscinin|personel|personelin|calisan|worker|employee|full|first) ?)?(ad|adi|isim|ismi|isimler|name|names)( ?(ve )?(soyad|soyadi|soyisim|surname))?$|^(isci|personel|calisan|worker|employee)$/,
+    surname: /^(soyad|soyadi|soyisim|surname|last ?name)$/,
+    phone: /^(tel|telefon|telefonu|cep|gsm|phone|mobile)( |$)/,
+    rate: /^((gunluk|saatlik|saat|net|birim|daily|hourly|day|pay) ?)?(yevmiye|yevmiyesi|ucret|ucreti|fiyat|gundelik|gunluk|saatlik|rate|wage|wages|pay)( |$)/,
+};
+const TITLE_WORDS =
+    /\b(liste|listesi|ekip|ekibi|santiye|santiyesi|isciler|puantaj|puantaji|yevmiyeler|yevmiyeleri|list|crew|site|team|workers|rates)\b/;
+const MONTH_AND_YEAR =
+    /^(ocak|subat|mart|nisan|mayis|haziran|temmuz|agustos|eylul|ekim|kasim|aralik|january|february|march|april|may|june|july|august|september|october|november|december) 20[2-4]\d$/;
+const TOTAL = /^((genel|ara|grand) )?(toplam|total|subtotal)\b/;
+const HEADER_WORD =
+    /^(no|sira|ad|adi|soyad|soyadi|isim|isimler|yevmiye|ucret|gunluk|telefon|tl|name|names|daily|rate|phone)$/;
+
+function toWords(text) {
+    return normalizeSearchText(text)
+        .replace(/[^a-z\d]+/g, ' ')
+        .trim();
+}
+
+/**
+ * Returns `{ delimiter, labels, indexes }` if `text` is a table's header row, or null. `indexes`
+ * maps name, surname, phone and rate to a column index, which is -1 for a missing column.
+ */
+export function parseHeader(text) {
+    const delimiter = DELIMITERS.find((character) => text.includes(character));
+    if (!delimiter) {
+        return null;
+    }
+    const labels = splitCells(text, delimiter);
+    const indexes = Object.fromEntries(
+        Object.entries(COLUMN_PATTERNS).map(([field, pattern]) => [
+            field,
+            labels.findIndex((label) => pattern.test(toWords(label))),
+        ]),
+    );
+    // `Ali;İşçi;1000` has a worker type where a header would have the name's label.
+    const hasNumberCell = labels.some((label) => /^[^\p{L}]*\d{3}[^\p{L}]*(tl)?$/iu.test(label));
+    return indexes.name >= 0 && !hasNumberCell ? { delimiter, labels, indexes } : null;
+}
+
+/** Returns true for `Kalıpçılar:`, `Toplam 5400` and `Ad Soyad - Yevmiye`, wherever they stand. */
+export function isHeading(text) {
+    const words = toWords(text);
+    return (
+        /^\D*:\W*$/.test(text) ||
+        TOTAL.test(words) ||
+        words.split(' ').every((word) => HEADER_WORD.test(word))
+    );
+}
+
+/** For the rows above the first worker. `Demirci ekibi 15000` has a rate, so it is a subcontractor. */
+export function isTitle(text) {
+    const words = toWords(text);
+    const hasRate = /\d{3}/.test(words.replace(/\b20[2-4]\d\b/g, ''));
+    return MONTH_AND_YEAR.test(words) || (TITLE_WORDS.test(words) && !hasRate);
+}

@@ -1,0 +1,57 @@
+// Active and then inactive workers, below the sums of their balances.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { GroupedList, InitialsBadge, ListRow, MetricsPanel } from '../../components/ds';
+import { sumBy } from '../../domain/numbers';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getRateLabel, joinDetails } from '../../i18n/labels';
+import { getBalanceLabel } from './workerLabels';
+
+export function WorkerList({ workers, emptyView }) {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const formatters = useFormatters();
+    const sumBalances = (sign) =>
+        sumBy(workers, (worker) => Math.max(0, sign * worker.balanceMinorUnits));
+    const metrics = [
+        { label: t('workers.list.count'), value: formatters.formatDecimal(workers.length) },
+        {
+            label: t('workers.balance.owedToWorker'),
+            value: formatters.formatShortMoney(sumBalances(1)),
+        },
+        { label: t('workers.list.owedToYou'), value: formatters.formatShortMoney(sumBalances(-1)) },
+    ];
+
+    function renderWorker(worker) {
+        const { id, name, type, siteNames, balanceMinorUnits } = worker;
+        return (
+            <ListRow
+                leading={<InitialsBadge name={name} />}
+                title={name}
+                subtitle={joinDetails(
+                    type === 'subcontractor' && t('terms.workerType.subcontractor'),
+                    getRateLabel(t, { formatMoney: formatters.formatShortMoney }, worker),
+                    siteNames,
+                )}
+                value={formatters.formatMoney(Math.abs(balanceMinorUnits))}
+                valueTone={balanceMinorUnits < 0 ? 'warning' : undefined}
+                valueCaption={balanceMinorUnits < 0 ? getBalanceLabel(t, balanceMinorUnits) : null}
+                onPress={() => navigation.navigate('WorkerProfile', { workerId: id })}
+            />
+        );
+    }
+
+    return (
+        <GroupedList
+            items={[
+                ...workers.filter(({ isActive }) => isActive),
+                ...workers.filter(({ isActive }) => !isActive),
+            ]}
+            getSectionTitle={({ isActive }) => (isActive ? null : t('common.inactive'))}
+            renderRow={renderWorker}
+            header={workers.length > 0 ? <MetricsPanel metrics={metrics} /> : null}
+            emptyView={emptyView}
+        />
+    );
+}
