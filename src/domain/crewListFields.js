@@ -57,7 +57,10 @@ function readSentence(text) {
 /** Reads cells that have no header. Text after the name, such as a trade, becomes the notes. */
 function readCells(cells, mayHaveSurnameCell) {
     const rateText = getSingleAmount(cells.filter((cell) => AMOUNT_CELL.test(cell)));
-    const texts = cells.filter((cell) => !AMOUNT_CELL.test(cell) && LETTER.test(cell));
+    const texts = cells.filter((cell) => !AMOUNT_CELL.test(cell) && /[\p{L}\d]/u.test(cell));
+    if (texts.slice(1).some((cell) => /^\W?\d/.test(cell))) {
+        throw new LedgerError('LINE_SEVERAL_NUMBERS', 'a cell after the name starts with a digit');
+    }
     assertNameFirst(rateText, cells.indexOf(texts[0]) < cells.indexOf(rateText));
     const hasSurnameCell = mayHaveSurnameCell && !texts[0]?.includes(' ');
     const nameCellCount = hasSurnameCell ? 2 : 1;

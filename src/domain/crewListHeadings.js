@@ -11,6 +11,7 @@ const COLUMN_PATTERNS = {
     phone: /^(tel|telefon|telefonu|cep|gsm|phone|mobile)( |$)/,
     rate: /^((gunluk|saatlik|saat|net|birim|daily|hourly|day|pay) ?)?(yevmiye|yevmiyesi|ucret|ucreti|fiyat|gundelik|gunluk|saatlik|rate|wage|wages|pay)( |$)/,
 };
+const WORKER_WORD = /^(isci|personel|calisan|worker|employee)$/;
 const TITLE_WORDS =
     /\b(liste|listesi|ekip|ekibi|santiye|santiyesi|isciler|puantaj|puantaji|yevmiyeler|yevmiyeleri|list|crew|site|team|workers|rates)\b/;
 const MONTH_AND_YEAR =
@@ -41,9 +42,11 @@ export function parseHeader(text) {
             labels.findIndex((label) => pattern.test(toWords(label))),
         ]),
     );
-    // `Ali;İşçi;1000` has a worker type where a header would have the name's label.
-    const hasNumberCell = labels.some((label) => /^[^\p{L}]*\d{3}[^\p{L}]*(tl)?$/iu.test(label));
-    return indexes.name >= 0 && !hasNumberCell ? { delimiter, labels, indexes } : null;
+    // In `Ali;İşçi;1000`, İşçi is a worker type and not the label of the name column.
+    const mayBeWorkerRow =
+        WORKER_WORD.test(toWords(labels[indexes.name] ?? '')) &&
+        (indexes.rate < 0 || /\d/.test(text));
+    return indexes.name >= 0 && !mayBeWorkerRow ? { delimiter, labels, indexes } : null;
 }
 
 /** Returns true for `Kalıpçılar:`, `Toplam 5400` and `Ad Soyad - Yevmiye`, wherever they stand. */

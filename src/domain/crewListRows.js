@@ -19,7 +19,7 @@ const MESSAGE_PREFIX = new RegExp(
     'i',
 );
 const MESSAGE_HEADER = new RegExp(`^[^\\t]*, \\[${TIMESTAMP}\\]:?$`, 'i');
-const SENDER_PREFIX = /^([^\d:\t;,]+): *(?=.*\p{L}{2})/u;
+const SENDER_PREFIX = /^([^\d:\t;,]+): *(?=(?:\d+[.)] ?)?\p{L})/u;
 
 const BULLET =
     /^(?:[-–—•·*>+] +|[^\p{L}\d\t"₺$€£₼(=+<;,|]+|\(?#?\d{1,4} ?[.)][-)]?(?!\d) *|\d\uFE0F?\u20E3 *)+/u;
