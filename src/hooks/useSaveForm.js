@@ -26,9 +26,10 @@ export function useSaveForm({ schema, defaultValues, save, onSaved, successMessa
     function showFailure(error) {
         const message = describeError(error);
         const field = error.parameters?.field;
-        setServiceMessage(message);
         if (field && field in form.getValues()) {
             form.setError(field, { type: 'service', message }, { shouldFocus: true });
+        } else {
+            setServiceMessage(message);
         }
     }
 
