@@ -11,8 +11,11 @@ const CONTROL_ROLES = /^(button|radio|checkbox|switch|link)$/;
 configure({ asyncUtilTimeout: 10_000 });
 
 /** Lets pending queries and writes finish, with their state updates. */
-export function flushUpdates() {
-    return act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+export async function flushUpdates() {
+    const waitForTimers = () => new Promise((resolve) => setTimeout(resolve, 0));
+    await act(waitForTimers);
+    // A FlashList that mounted in the first pass finishes its layout in the next frame.
+    await act(waitForTimers);
 }
 
 /**
