@@ -1,22 +1,34 @@
 // A keychain over `storage`, which has localStorage's methods.
 
-const STORAGE_KEY = 'keychain';
+const getStorageKey = (fileName = 'kalfa.db') => `keychain:${fileName}`;
 
 export function createFakeKeyStore(storage) {
-    return {
+    const keyStore = {
         modes: ['available', 'unreachable', 'keyMissing'],
         mode: 'available',
 
-        async getKey() {
-            if (this.mode === 'unreachable') {
-                throw new Error('the keychain is unreachable');
-            }
-            return this.mode === 'keyMissing' ? null : storage.getItem(STORAGE_KEY);
+        async getKey(fileName) {
+            assertReachable();
+            return keyStore.mode === 'keyMissing' ? null : storage.getItem(getStorageKey(fileName));
         },
 
-        async setKey(key) {
-            storage.setItem(STORAGE_KEY, key);
-            this.mode = 'available';
+        async setKey(key, fileName) {
+            assertReachable();
+            storage.setItem(getStorageKey(fileName), key);
+            keyStore.mode = 'available';
+        },
+
+        async removeKey(fileName) {
+            assertReachable();
+            storage.removeItem(getStorageKey(fileName));
         },
     };
+
+    function assertReachable() {
+        if (keyStore.mode === 'unreachable') {
+            throw new Error('the keychain is unreachable');
+        }
+    }
+
+    return keyStore;
 }

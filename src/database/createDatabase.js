@@ -30,6 +30,15 @@ export async function runTransaction(connection, callback) {
     }
 }
 
+/** Gives `callback` a connection outside the mutex, and then closes `driver`. */
+export async function runWithDriver(driver, callback) {
+    try {
+        return await callback(createConnection(driver));
+    } finally {
+        await driver.close();
+    }
+}
+
 export function createDatabase() {
     const mutex = new Mutex();
     const commitListeners = new Set();
@@ -49,6 +58,25 @@ export function createDatabase() {
         commitListeners.forEach((listener) => listener());
     }
 
+    async function openIfClosed(createDriver, prepareConnection) {
+        if (openDriver) {
+            return;
+        }
+        const driver = await createDriver();
+        try {
+            await prepareConnection(createConnection(driver));
+        } catch (error) {
+            await driver.close();
+            throw error;
+        }
+        openDriver = driver;
+    }
+
+    async function closeIfOpen() {
+        await openDriver?.close();
+        openDriver = null;
+    }
+
     return {
         runExclusive,
         notifyCommitListeners,
@@ -57,24 +85,15 @@ export function createDatabase() {
 
         /** Opens a driver and prepares it, unless one is open. A failure leaves none open. */
         open: (createDriver, prepareConnection) =>
-            mutex.runExclusive(async () => {
-                if (openDriver) {
-                    return;
-                }
-                const driver = await createDriver();
-                try {
-                    await prepareConnection(createConnection(driver));
-                } catch (error) {
-                    await driver.close();
-                    throw error;
-                }
-                openDriver = driver;
-            }),
+            mutex.runExclusive(() => openIfClosed(createDriver, prepareConnection)),
 
-        close: () =>
+        close: () => mutex.runExclusive(closeIfOpen),
+
+        /** Closes and opens as one step, so that `createDriver` can delete or replace the file. */
+        reopen: (createDriver, prepareConnection) =>
             mutex.runExclusive(async () => {
-                await openDriver?.close();
-                openDriver = null;
+                await closeIfOpen();
+                await openIfClosed(createDriver, prepareConnection);
             }),
 
         async runInTransaction(callback) {

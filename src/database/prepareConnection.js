@@ -4,7 +4,9 @@ import { runTransaction } from './createDatabase';
 import { MIGRATIONS } from './migrations';
 
 const PRAGMAS = [
-    'PRAGMA journal_mode = WAL',
+    'PRAGMA main.journal_mode = WAL',
+    // In bytes. A restore grows the WAL to the size of the ledger, and it shrinks back to this.
+    'PRAGMA journal_size_limit = 8388608',
     'PRAGMA synchronous = FULL',
     'PRAGMA foreign_keys = ON',
     // Temporary files are not encrypted.
@@ -14,6 +16,17 @@ const PRAGMAS = [
 ];
 
 /** `migrations[n]` holds the statements that turn format version n into n + 1. */
+export async function migrateSchema(connection, migrations, storedVersion) {
+    for (let version = storedVersion; version < migrations.length; version += 1) {
+        await runTransaction(connection, async () => {
+            for (const statement of migrations[version]) {
+                await connection.execute(statement);
+            }
+            await connection.execute(`PRAGMA user_version = ${version + 1}`);
+        });
+    }
+}
+
 export async function prepareConnection(connection, migrations = MIGRATIONS) {
     // The first read also proves the key, and comes before any statement that writes.
     const { user_version: storedVersion } = await connection.getFirstRow('PRAGMA user_version');
@@ -26,12 +39,5 @@ export async function prepareConnection(connection, migrations = MIGRATIONS) {
     for (const pragma of PRAGMAS) {
         await connection.execute(pragma);
     }
-    for (let version = storedVersion; version < migrations.length; version += 1) {
-        await runTransaction(connection, async () => {
-            for (const statement of migrations[version]) {
-                await connection.execute(statement);
-            }
-            await connection.execute(`PRAGMA user_version = ${version + 1}`);
-        });
-    }
+    await migrateSchema(connection, migrations, storedVersion);
 }

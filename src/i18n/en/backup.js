@@ -1,1 +1,85 @@
-export default {};
+export default {
+    title: 'Backup',
+    prompt: 'Back up your ledger',
+    backUpFirst: 'Back up first',
+    passphrase: 'Passphrase',
+    showPassphrase: 'Show passphrase',
+    hidePassphrase: 'Hide passphrase',
+    status: {
+        title: 'Your records',
+        never: 'No backup yet. They are only on this phone.',
+        outdated: 'Changed since the backup of {{time}}',
+        current: 'All in the backup of {{time}}',
+    },
+    form: {
+        explanation: 'A backup is one encrypted file with all your records and settings.',
+        warningTitle: 'Write the passphrase down',
+        warning:
+            'A forgotten passphrase cannot be recovered, and the backup will not open without it.',
+        passphraseHint: 'At least 8 characters. A few words are safer.',
+        repeatedPassphrase: 'Passphrase again',
+        create: 'Create backup',
+        creating: 'Creating backup…',
+    },
+    share: {
+        title: 'Now send it off this phone',
+        message:
+            'The file is ready. It counts as a backup once it is in your e-mail, a chat or a cloud drive.',
+        send: 'Share backup',
+        failed: 'Not shared',
+        done: 'Backup shared',
+    },
+    overview: {
+        inBackup: 'In the backup',
+        onThisPhone: 'On this phone now',
+        siteCount: 'Sites',
+        workerCount: 'Workers',
+        entryCount: 'Attendance entries',
+        owedToWorkers: 'You still owe',
+        owedByWorkers: 'Workers owe you',
+    },
+    restore: {
+        title: 'Restore a backup',
+        introTitle: 'Bring your ledger back',
+        intro: 'Nothing changes until you confirm.',
+        steps: {
+            chooseFile: { title: 'Choose the file', detail: 'Its name ends in .kalfa' },
+            enterPassphrase: {
+                title: 'Enter its passphrase',
+                detail: 'The one you chose for this backup',
+            },
+            review: { title: 'Review and confirm', detail: 'See its date, workers and balance' },
+        },
+        chooseFile: 'Choose backup file',
+        changeFile: 'Change',
+        fileRefused: 'Could not use this file',
+        nothingChangesYet: 'The whole file is checked first. Your ledger does not change yet.',
+        check: 'Open backup',
+        checking: 'Checking backup…',
+        notOpened: 'Could not open the backup',
+        madeAt: 'Backup of {{time}}',
+        replacesRecords: 'Restoring replaces the records and settings below. Nothing is merged.',
+        submit: 'Restore this backup',
+        restoring: 'Restoring…',
+        confirmation: {
+            title: 'Replace the ledger on this phone?',
+            message:
+                'Every record and setting is replaced with the backup of {{time}}. Whatever is not in that backup is lost.',
+            confirm: 'Replace ledger',
+        },
+        failed: 'Not restored. Your ledger is unchanged.',
+        done: 'Backup restored',
+    },
+    errors: {
+        PASSPHRASE_REQUIRED: 'Enter the passphrase.',
+        PASSPHRASE_TOO_SHORT: 'Use at least 8 characters.',
+        PASSPHRASES_DIFFER: 'The two passphrases differ.',
+        BACKUP_UNDECRYPTABLE:
+            'The passphrase is wrong, or this file is not an intact Kalfa backup.',
+        BACKUP_NOT_RECOGNIZED: 'This is not a Kalfa backup. Choose the file that ends in .kalfa.',
+        BACKUP_DAMAGED:
+            'This backup is incomplete or damaged. Download it again, or choose another.',
+        BACKUP_TOO_NEW: 'A newer Kalfa made this backup. Update the app to restore it.',
+        BACKUP_TOO_LARGE: 'This file is over 1 GB, the most that a backup can be.',
+    },
+};

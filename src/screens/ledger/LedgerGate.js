@@ -1,30 +1,46 @@
-// Loads the settings and opens the ledger, then renders its children.
-import { useCallback, useEffect, useState } from 'react';
+// Loads the settings, opens the ledger and finishes a pending restore, then renders its children.
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { DelayedSpinner } from '../../components/ds';
 import { useServices } from '../../context/RuntimeContext';
-import { LedgerLockedScreen } from './LedgerLockedScreen';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { LockedNavigator } from './LockedNavigator';
+import { RelaunchContext } from './RelaunchContext';
 
 export function LedgerGate({ children }) {
     const services = useServices();
-    const [state, setState] = useState({ isOpen: false, error: null });
+    const [{ isOpen, error }, setOutcome] = useState({});
+    const [launchCount, setLaunchCount] = useState(0);
+    // Its failure shows a toast and leaves the ledger open. The next launch tries again.
+    const finishRestoreAction = useAsyncAction(services.restore.finishRestore, {
+        failureTitleKey: 'ledger.launchIncomplete',
+    });
 
-    const openLedger = useCallback(async () => {
+    const launch = useEffectEvent(async () => {
         try {
             await services.settings.loadSettings();
             await services.ledger.openLedger();
-            setState({ isOpen: true, error: null });
-        } catch (error) {
-            setState({ isOpen: false, error });
+            await finishRestoreAction.run();
+            setOutcome({ isOpen: true });
+        } catch (openError) {
+            setOutcome({ error: openError });
         }
-    }, [services]);
-
+    });
     useEffect(() => {
-        openLedger();
-    }, [openLedger]);
+        launch();
+    }, [launchCount]);
 
-    if (state.error) {
-        return <LedgerLockedScreen error={state.error} onRetry={openLedger} />;
+    const relaunch = useCallback(() => {
+        setOutcome({});
+        setLaunchCount((count) => count + 1);
+    }, []);
+
+    if (!isOpen && !error) {
+        return <DelayedSpinner />;
     }
-    return state.isOpen ? children : <DelayedSpinner />;
+    return (
+        <RelaunchContext.Provider value={relaunch}>
+            {isOpen ? children : <LockedNavigator error={error} />}
+        </RelaunchContext.Provider>
+    );
 }
