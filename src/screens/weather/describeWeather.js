@@ -1,5 +1,6 @@
 // Turns a weather record into text. A missing value shows as a dash or is left out.
 import { getWeatherCondition } from '../../domain/weather';
+import { joinDetails } from '../../i18n/labels';
 
 const MISSING_VALUE = '–';
 
@@ -18,13 +19,12 @@ export function describeWeather(t, record) {
     const { precipitationMm, maxWindSpeedKmh } = record;
     const condition = getWeatherCondition(record.weatherCode);
     const temperatures = [record.maxTemperatureCelsius, record.minTemperatureCelsius];
-    const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
     return {
-        summary: joinParts(
+        summary: joinDetails(
             temperatures.map(formatTemperature).join(' / '),
             condition && t(`weather.conditions.${condition}`),
         ),
-        details: joinParts(
+        details: joinDetails(
             precipitationMm !== null && formatPrecipitation(t, precipitationMm),
             maxWindSpeedKmh !== null && t('weather.wind', { value: Math.round(maxWindSpeedKmh) }),
         ),

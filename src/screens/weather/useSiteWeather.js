@@ -1,9 +1,9 @@
 // A site's cached weather, refreshed in the background.
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { useServices, useToday } from '../../context/RuntimeContext';
+import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useErrorDescriber } from '../../hooks/useErrorDescriber';
 
@@ -26,14 +26,7 @@ export function useSiteWeather(site, { from, to }) {
     const refreshKey = JSON.stringify([site.id, site.location, from, to, today, retryCount]);
     const retry = () => setRetryCount((count) => count + 1);
 
-    useEffect(() => {
-        const subscription = AppState.addEventListener('change', (state) => {
-            if (state === 'active') {
-                retry();
-            }
-        });
-        return () => subscription.remove();
-    }, []);
+    useAppStateListener((appState) => appState === 'active' && retry());
 
     useEffect(() => {
         let isCurrent = true;
