@@ -5,6 +5,7 @@ const MS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
 const MAX_TEXT_WIDTH = 50;
 const FIXED_WIDTHS = { date: 11, dateTime: 17, signature: 18 };
+const RIGHT_ALIGNED_TYPES = ['money', 'number', 'date', 'dateTime'];
 // Room for a filter button beside the header, and for glyphs wider than a digit.
 const WIDTH_MARGIN = 3;
 // A spreadsheet reads `_x0041_` as the escape of `A`, unless its underscore is itself escaped.
@@ -39,6 +40,16 @@ function getHeaderText({ label, caption }) {
     return caption ? `${label} ${caption}` : label;
 }
 
+/**
+ * SheetJS writes no alignment, so a number format that fills the cell with spaces puts the header
+ * of figures on the right. `_W` keeps it clear of a filter button.
+ */
+function createHeaderCell(column, isFilterable) {
+    const cell = createTextCell(getHeaderText(column));
+    const format = isFilterable ? '* @_W' : '* @';
+    return RIGHT_ALIGNED_TYPES.includes(column.type) ? { ...cell, z: format } : cell;
+}
+
 /** Returns the width, in characters, that shows the column's header and values. */
 function getColumnWidth({ formatters }, column, values) {
     const headerLength = getHeaderText(column).length;
@@ -71,7 +82,7 @@ function createSheet(utils, locale, heading, table) {
     ];
     const cellRows = [
         ...headingRows,
-        columns.map((column) => createTextCell(getHeaderText(column))),
+        columns.map((column) => createHeaderCell(column, table.isFilterable)),
         ...rows.map(createCells),
         // The empty row keeps the totals out of a sort or a filter.
         [],

@@ -1,9 +1,10 @@
 // The model that the HTML and XLSX renderers both take.
 //
 // A table is `{ name, columns, rows, totalRows }`, and optionally `legend`, `notes`,
-// `signatureLabels`, `startsPage`, `isDense` and `isFilterable`. `name` is its title and sheet name:
-// it is unique in the report and never holds a user's text. A row is an array with one value a
-// column, or null. A column is `{ label, type }`, and optionally `caption` and `isShaded`:
+// `signatureLabels`, `startsPage`, `isDense` and `isFilterable`. `name` is its title and its
+// sheet's name, so it is unique in the report and never holds a user's text. A row is an array with
+// one value a column, or null. A column is `{ label, type }`, optionally with `caption` and
+// `isShaded`. The types and their values:
 //
 //     text, code       a string; a code is a day's narrow, centred cell
 //     money            integer minor units

@@ -11,7 +11,10 @@ async function holdPdfRenderer({ page }) {
         const release = new Promise((resolve) => {
             window.releasePdf = resolve;
         });
-        window.previewAdapters.pdfRenderer.writePdf = () => release;
+        window.previewAdapters.pdfRenderer.writePdf = () => {
+            window.isPdfHeld = true;
+            return release;
+        };
     });
     return () => page.evaluate(() => window.releasePdf());
 }
@@ -29,11 +32,13 @@ export default [
             await capture('filtered');
             await app.setMode('pdfRenderer', 'timeout');
             await app.tap(t('reports.generate'));
+            await app.waitForText(t('errors.PDF_CONVERSION_TIMEOUT'));
             await capture('timeout');
             await app.tap(t('reports.types.cashBook.name'));
             await app.tap(t('reports.formats.xlsx'));
             await app.setMode('fileStore', 'diskFull');
             await app.tap(t('reports.generate'));
+            await app.waitForText(t('errors.DISK_FULL'));
             await capture('disk-full');
             await app.tap(t('reports.types.workerStatement.name'));
             await capture('no-worker');
@@ -46,12 +51,32 @@ export default [
             await capture('split');
             const releasePdf = await holdPdfRenderer(app);
             await app.tap(t('reports.generate'));
+            await app.page.waitForFunction(() => window.isPdfHeld);
             await capture('progress');
             await app.tap(t('common.cancel'));
             await releasePdf();
             await app.setMode('ledgerFile', 'readError');
             await app.tap(t('reports.types.siteCost.name'));
             await capture('load-failed');
+        },
+    },
+    {
+        name: 'reports-statement',
+        data: 'extreme',
+        async run(app, capture) {
+            const { t } = app;
+            await app.tap(startsWith(t('home.workers')));
+            await app.tap(/Cem Öztürk/);
+            await app.tap(t('reports.sheet.title'));
+            await capture('sheet');
+            await app.setMode('fileStore', 'diskFull');
+            await app.tap(t('reports.formats.pdf'));
+            await app.waitForText(t('errors.DISK_FULL'));
+            await capture('disk-full');
+            await chooseOption(app, t('common.period'), t('terms.period.lastYear'));
+            await app.tap(t('reports.formats.text'));
+            await app.waitForText(t('errors.NOTHING_TO_EXPORT'));
+            await capture('nothing');
         },
     },
     {

@@ -153,7 +153,6 @@ export default {
         standardHours: 'Standard hours',
         overtimeMultiplier: 'Overtime multiplier',
         effectiveFrom: 'Applies from',
-        effectiveDate: 'Counts on',
         previousBalance: 'Carried in',
         earned: 'Earned',
         advances: 'Advances',
@@ -195,15 +194,6 @@ export default {
         action: 'Change',
         oldValues: 'Before',
         newValues: 'After',
-    },
-    recordType: {
-        entry: 'Attendance',
-        adjustment: 'Adjustment',
-        cashTransaction: 'Transaction',
-        payTerms: 'Pay terms',
-        openingBalance: 'Opening balance',
-        settlement: 'Settlement',
-        period: 'Period',
     },
     historyAction: {
         edited: 'Edited',

@@ -153,7 +153,6 @@ export default {
         standardHours: 'Günlük saat',
         overtimeMultiplier: 'Mesai katsayısı',
         effectiveFrom: 'Geçerlilik tarihi',
-        effectiveDate: 'Sayıldığı tarih',
         previousBalance: 'Devreden',
         earned: 'Hakediş',
         advances: 'Avans',
@@ -195,15 +194,6 @@ export default {
         action: 'Değişiklik',
         oldValues: 'Önce',
         newValues: 'Sonra',
-    },
-    recordType: {
-        entry: 'Puantaj',
-        adjustment: 'Prim / kesinti',
-        cashTransaction: 'Kasa hareketi',
-        payTerms: 'Ücret koşulları',
-        openingBalance: 'Açılış bakiyesi',
-        settlement: 'Hesap kapatma',
-        period: 'Dönem',
     },
     historyAction: {
         edited: 'Düzenlendi',

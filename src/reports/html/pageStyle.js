@@ -25,7 +25,7 @@ export const DENSITIES = {
         size: 11,
         lineHeight: 14,
         paddingX: 6,
-        paddingY: 4,
+        paddingY: 3,
         signatureWidth: 120,
         signatureHeight: 32,
     },

@@ -1,6 +1,6 @@
 // The old or new values of a history event, as one line of text.
 
-// The `terms` section that translates a field's value. For `status` and `type` it depends on the record.
+// The `terms` section that translates the value of a field, or of one record type's field.
 const TERM_SECTIONS = {
     method: 'method',
     payBasis: 'payBasis',
@@ -10,18 +10,11 @@ const TERM_SECTIONS = {
     'cashTransaction.type': 'cashType',
 };
 const DATE_FIELDS = ['date', 'effectiveDate', 'effectiveFrom', 'periodFrom', 'periodTo'];
-// The fields whose name is not the key of their label in `reports.columns`.
-const COLUMN_KEYS = {
-    amountMinorUnits: 'amount',
-    grossMinorUnits: 'earned',
-    netMinorUnits: 'net',
-    openingBalanceMinorUnits: 'openingBalance',
-    periodFrom: 'from',
-    periodTo: 'to',
-    projectId: 'project',
-    rateMinorUnits: 'rate',
-    siteId: 'site',
-    wagesMinorUnits: 'wages',
+// The fields that `history.field` has no label for.
+const LABEL_KEYS = {
+    effectiveFrom: 'reports.columns.effectiveFrom',
+    periodFrom: 'common.from',
+    periodTo: 'common.to',
 };
 
 function formatValue(locale, recordType, field, value) {
@@ -53,7 +46,7 @@ export function describeHistoryValues(locale, recordType, valuesJson) {
                 value !== null && !(field === 'effectiveDate' && value === values.date),
         )
         .map(([field, value]) => {
-            const label = locale.getLabel(`reports.columns.${COLUMN_KEYS[field] ?? field}`);
+            const label = locale.getLabel(LABEL_KEYS[field] ?? `history.field.${field}`);
             return `${label}: ${formatValue(locale, recordType, field, value)}`;
         })
         .join(' · ');

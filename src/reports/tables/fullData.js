@@ -136,7 +136,7 @@ const COLUMN_LISTS = {
     ],
     historyEvents: (locale) => [
         CREATED_AT,
-        defineTerm(locale, 'recordType', 'reports.recordType'),
+        defineTerm(locale, 'recordType', 'history.record'),
         defineTerm(locale, 'action', 'reports.historyAction'),
         defineColumn('worker', 'text', ({ workerName, previousWorkerName }) =>
             previousWorkerName ? `${previousWorkerName} → ${workerName}` : workerName,

@@ -110,6 +110,7 @@ function buildRecordTables(locale, { adjustments, cashTransactions, entries, tod
         createTable(locale, {
             name: t('reports.tables.entries'),
             records: entries,
+            isDense: true,
             columns: [
                 DATE_COLUMN,
                 defineColumn('site', 'text', (entry) => entry.siteName),

@@ -2,7 +2,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { FieldFrame, OptionBox } from '../../components/ds';
-import { FormCard } from '../../components/form';
 import { CASH_TRANSACTION_TYPES } from '../../domain/constants';
 import { REPORT_FILTERS } from '../../domain/schemas/report';
 import { useProjectOptions, useSiteOptions, useWorkerOptions } from '../../hooks/useOptions';
@@ -44,17 +43,13 @@ export function ReportFilters({ request, onChange }) {
         onChange(isOtherSite ? { siteId: value, projectId: null } : { [name]: value });
     }
 
-    return (
-        <FormCard>
-            {names.map((name) => (
-                <FieldFrame key={name} label={fields[name].label}>
-                    <OptionBox
-                        {...fields[name]}
-                        value={request[name]}
-                        onChange={(value) => changeFilter(name, value)}
-                    />
-                </FieldFrame>
-            ))}
-        </FormCard>
-    );
+    return names.map((name) => (
+        <FieldFrame key={name} label={fields[name].label}>
+            <OptionBox
+                {...fields[name]}
+                value={request[name]}
+                onChange={(value) => changeFilter(name, value)}
+            />
+        </FieldFrame>
+    ));
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionButton, ButtonRow, ScreenLayout, SegmentedChoice } from '../../components/ds';
+import { FormCard } from '../../components/form';
 import { useServices, useToday } from '../../context/RuntimeContext';
 import { getPresetPeriod } from '../../domain/periodPresets';
 import { REPORT_FORMATS } from '../../domain/schemas/report';
@@ -10,17 +11,18 @@ import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { ExportAlert } from './ExportAlert';
 import { ExportPlanSummary } from './ExportPlanSummary';
 import { ExportProgressSheet } from './ExportProgressSheet';
-import { PeriodCard } from './PeriodCard';
+import { PeriodField } from './PeriodField';
 import { ReportFilters } from './ReportFilters';
 import { ReportTypeGrid } from './ReportTypeGrid';
 import { useReportExport } from './useReportExport';
 
 const MAX_ROW_COUNT_WITHOUT_PROGRESS = 5000;
 // The period of a type until the user chooses one. Any other type starts at this month.
-const DEFAULT_PRESETS = { fullData: 'allDates', payrollSheet: 'lastMonth' };
+const DEFAULT_PRESETS = { fullData: 'allDates', siteCost: 'allDates', payrollSheet: 'lastMonth' };
 
-function isLargeExport({ rowCount, fileCount }) {
-    return rowCount > MAX_ROW_COUNT_WITHOUT_PROGRESS || fileCount > 1;
+function isLargeExportRunning({ rowCount, fileCount, writtenFileCount }) {
+    const isLarge = rowCount > MAX_ROW_COUNT_WITHOUT_PROGRESS || fileCount > 1;
+    return isLarge && writtenFileCount < fileCount;
 }
 
 export function ReportsScreen({ route }) {
@@ -40,6 +42,13 @@ export function ReportsScreen({ route }) {
     function changeChoices(changes) {
         reportExport.clearError();
         setChoices({ ...choices, ...changes });
+    }
+
+    // A statement's worker would otherwise filter the cash book, out of sight on a small screen.
+    function changeType(chosenType) {
+        if (chosenType !== type) {
+            changeChoices({ type: chosenType, workerId: null, cashType: null });
+        }
     }
 
     const footer = (
@@ -72,10 +81,15 @@ export function ReportsScreen({ route }) {
 
     return (
         <ScreenLayout title={t('reports.title')} footer={footer}>
-            <ReportTypeGrid value={type} onChange={(value) => changeChoices({ type: value })} />
-            <PeriodCard period={period} onChange={(value) => changeChoices({ period: value })} />
-            <ReportFilters request={request} onChange={changeChoices} />
-            {progress && isLargeExport(progress) ? (
+            <ReportTypeGrid value={type} onChange={changeType} />
+            <FormCard>
+                <PeriodField
+                    period={period}
+                    onChange={(value) => changeChoices({ period: value })}
+                />
+                <ReportFilters request={request} onChange={changeChoices} />
+            </FormCard>
+            {progress && isLargeExportRunning(progress) ? (
                 <ExportProgressSheet progress={progress} onCancel={reportExport.cancel} />
             ) : null}
         </ScreenLayout>

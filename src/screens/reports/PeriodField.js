@@ -1,15 +1,14 @@
 // A report's period: the usual ones in one tap, and any other through the box.
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedChoice } from '../../components/ds';
-import { FormCard } from '../../components/form';
+import { FieldFrame, SegmentedChoice } from '../../components/ds';
 import { useToday } from '../../context/RuntimeContext';
 import { getPresetPeriod } from '../../domain/periodPresets';
 import { PeriodBox } from './PeriodBox';
 
 const PRESETS = ['thisMonth', 'lastMonth', 'thisYear'];
 
-export function PeriodCard({ period, onChange }) {
+export function PeriodField({ period, onChange }) {
     const { t } = useTranslation();
     const today = useToday();
     const selectedPreset = PRESETS.find((preset) => {
@@ -17,7 +16,7 @@ export function PeriodCard({ period, onChange }) {
         return from === period.from && to === period.to;
     });
     return (
-        <FormCard title={t('common.period')}>
+        <FieldFrame label={t('common.period')}>
             <SegmentedChoice
                 label={t('common.period')}
                 options={PRESETS.map((value) => ({ value, label: t(`terms.period.${value}`) }))}
@@ -25,6 +24,6 @@ export function PeriodCard({ period, onChange }) {
                 onChange={(preset) => onChange(getPresetPeriod(preset, today))}
             />
             <PeriodBox period={period} onChange={onChange} />
-        </FormCard>
+        </FieldFrame>
     );
 }
