@@ -16,3 +16,13 @@ export async function showReadError(app, startLoad) {
     await startLoad();
     await app.waitForText(app.t('common.loadFailed'));
 }
+
+/** From last month's cash book with its search open: deletes a payment and reopens its settlement. */
+export async function deleteSettledPayment(app) {
+    const { t } = app;
+    await app.typeText(t('cash.book.search'), 'ali yildiz');
+    await app.tap(new RegExp(`${t('terms.cashType.payment')} · Ali Yıldız`));
+    await app.tap(t('cash.delete.label'));
+    await app.tap(t('common.delete'));
+    await app.tap(t('common.reopen.confirm'));
+}

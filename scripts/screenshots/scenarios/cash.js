@@ -1,4 +1,4 @@
-import { matchFieldName, openCashBook, showReadError } from '../steps';
+import { deleteSettledPayment, matchFieldName, openCashBook, showReadError } from '../steps';
 
 export default [
     {
@@ -60,12 +60,7 @@ export default [
             await app.waitForText(t('common.noMatches'));
             await capture('no-matches');
 
-            // Deleting February's payment reopens its settlement, which a new payment then offers.
-            await app.typeText(t('cash.book.search'), 'ali yildiz');
-            await app.tap(new RegExp(`${t('terms.cashType.payment')} · Ali Yıldız`));
-            await app.tap(t('cash.delete.label'));
-            await app.tap(t('common.delete'));
-            await app.tap(t('common.reopen.confirm'));
+            await deleteSettledPayment(app);
             await app.tap(t('cash.book.add'));
             await app.tap(t('terms.cashType.advance'));
             await capture('form-workers');

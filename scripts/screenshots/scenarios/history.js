@@ -1,4 +1,4 @@
-import { matchFieldName, openCashBook, showReadError } from '../steps';
+import { deleteSettledPayment, matchFieldName, openCashBook, showReadError } from '../steps';
 
 async function openHistory(app) {
     await app.tap(app.t('cash.book.more'));
@@ -33,11 +33,7 @@ export default [
             await app.tap(matchFieldName(t('common.period')));
             await app.tap(t('terms.period.lastMonth'));
             await app.tap(t('common.search'));
-            await app.typeText(t('cash.book.search'), 'ali yildiz');
-            await app.tap(new RegExp(`${t('terms.cashType.payment')} · Ali Yıldız`));
-            await app.tap(t('cash.delete.label'));
-            await app.tap(t('common.delete'));
-            await app.tap(t('common.reopen.confirm'));
+            await deleteSettledPayment(app);
             await openHistory(app);
             await chooseRecordType(app, t('history.allRecords'));
             await capture('events');

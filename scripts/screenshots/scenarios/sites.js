@@ -31,6 +31,7 @@ export default [
             await app.tap(t('sites.list.add'));
             await app.typeText(t('sites.form.name'), 'Çamlık');
             await app.tap(t('common.save'));
+            await app.findControl(/^Çamlık/).waitFor();
             await showReadError(app, () => app.tap(/^Çamlık/));
             await capture('read-error');
             await app.setMode('ledgerFile', 'working');

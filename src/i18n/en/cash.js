@@ -23,7 +23,7 @@ export default {
         transfer: { title: 'Add transfer', detail: 'Move money between cash and bank' },
         openingCash: { title: 'Enter opening cash', detail: 'The money you started with' },
         history: { title: 'History', detail: 'Edited and deleted transactions' },
-        report: { title: 'Export', detail: 'This list as PDF or Excel' },
+        report: { title: 'Export', detail: 'The cash book as PDF or Excel' },
     },
     form: {
         newTitle: {

@@ -23,7 +23,7 @@ export default {
         transfer: { title: 'Virman ekle', detail: 'Nakit ile banka arasında para aktarın' },
         openingCash: { title: 'Kasa açılışını gir', detail: 'Başlarken elinizde olan para' },
         history: { title: 'Geçmiş', detail: 'Düzenlenen ve silinen işlemler' },
-        report: { title: 'Dışa aktar', detail: 'Bu liste, PDF ya da Excel olarak' },
+        report: { title: 'Dışa aktar', detail: 'Kasa defteri, PDF ya da Excel olarak' },
     },
     form: {
         newTitle: {

@@ -1,4 +1,4 @@
-// The cash book's less frequent actions. History and the report take the list's filter along.
+// The cash book's less frequent actions. History and the report inherit the list's chips.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 

@@ -1,6 +1,7 @@
 // A site's projects. With "Not in a project", their costs sum to the site's.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow, ListSection } from '../../components/ds';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -24,6 +25,7 @@ export function SiteProjects({ detail: { site, projects, totalsWithoutProject } 
                 {projects.map((project) => (
                     <ListRow
                         key={project.id}
+                        hasChevron
                         title={project.name}
                         subtitle={joinDetails(
                             project.status === 'finished' && t('sites.projects.finished'),
@@ -39,6 +41,7 @@ export function SiteProjects({ detail: { site, projects, totalsWithoutProject } 
                         tone="neutral"
                         title={t('common.noProject')}
                         value={formatShortMoney(totalsWithoutProject.costMinorUnits)}
+                        trailing={<View style={styles.chevronSpacer} />}
                     />
                 ) : (
                     <ListRow
@@ -61,3 +64,8 @@ export function SiteProjects({ detail: { site, projects, totalsWithoutProject } 
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    // Aligns the remainder with the amounts above it, which a chevron follows.
+    chevronSpacer: { width: 10 },
+});
