@@ -3,6 +3,7 @@ const REACT_NATIVE_PACKAGES = [
     '@react-native(-.*)?',
     '@react-navigation',
     '@shopify/flash-list',
+    'exceljs/node_modules/uuid',
     'standard-navigation',
     'uuid',
 ];

@@ -17,7 +17,7 @@ import { validateInput } from '../domain/schemas/fields';
 import { reminderSchema } from '../domain/schemas/reminder';
 import { getTranslator } from '../i18n';
 import { hasChanges } from '../utils/collections';
-import { openLedger } from './ledger.service';
+import { checkLedgerExists, openLedger } from './ledger.service';
 import { loadSettings } from './settings.service';
 
 // Of two interleaved syncs, the older could schedule a reminder that the newer saw deleted.
@@ -168,7 +168,7 @@ export function syncNotifications(context) {
 /** syncNotifications for the background, where Android may have started the app with no screen. */
 export async function syncNotificationsInBackground(context) {
     if (!context.database.isOpen()) {
-        if (!(await context.ledgerFile.checkExists())) {
+        if (!(await checkLedgerExists(context))) {
             return;
         }
         await loadSettings(context);
