@@ -39,16 +39,19 @@ async function captureDailyAttendance(app, capture) {
     await app.typeText(t('attendance.daily.dayNote'), 'Öğleden sonra sağanak');
     await app.setMode('ledgerFile', 'diskFull');
     await app.tap(t('attendance.daily.save'));
+    await app.waitForText(t('errors.DISK_FULL'));
     await capture('disk-full');
     await app.setMode('ledgerFile', 'working');
     await app.tap(t('attendance.daily.save'));
     await app.waitForText(t('attendance.saved'));
     await app.pickDate(matchStart(t('common.yesterday')), '2027-02-10');
+    await app.waitForText(t('attendance.locked'));
     await capture('locked');
     await tapStatus(app, 0, 'leave');
     await capture('reopen');
     await app.tap(t('common.cancel'));
     await app.pickDate(matchStart('10 '), '2027-01-29');
+    await app.waitForText(t('attendance.daily.startedLater'));
     await capture('started-later');
     await app.tap(t('common.back'));
 }
@@ -59,6 +62,7 @@ async function captureTable(app, capture) {
     await app.waitForText(t('terms.dayCodeLegend'));
     await capture('table');
     await findCell(app, 'Ali', 5).click();
+    await app.waitForText(t('attendance.entry.status'));
     await capture('entry');
     await app.tap(t('attendance.delete.action'));
     await capture('entry-delete');
@@ -74,13 +78,17 @@ async function captureTable(app, capture) {
     await capture('table-stoppage');
     await chooseSite(app, 'Çamlık');
     await app.tap(t('common.previousMonth'));
+    await app.waitForText(t('attendance.table.lockedLegend'));
     await capture('table-locked');
     await findCell(app, 'Ali', 2).click();
+    await app.waitForText(t('common.reopen.confirm'));
     await capture('entry-locked');
     await app.tap(t('common.back'));
     await app.tap(t('common.previousMonth'));
+    await app.waitForText(t('common.noMatches'));
     await capture('table-no-matches');
     await app.tap(t('common.clearFilters'));
+    await app.waitForText(t('attendance.table.empty'));
     await capture('table-empty');
     await app.setMode('ledgerFile', 'readError');
     await app.tap(t('common.nextMonth'));

@@ -64,6 +64,7 @@ export default {
         export: 'Export table',
         days: 'Days',
         notMarked: 'Not marked',
+        lockedLegend: 'Grey boxes are paid and locked',
         twoSites: 'More than one site',
         empty: 'No attendance this month',
     },

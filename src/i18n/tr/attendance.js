@@ -64,6 +64,7 @@ export default {
         export: 'Cetveli dışa aktar',
         days: 'Gün',
         notMarked: 'Yazılmadı',
+        lockedLegend: 'Gri kutular ödendi, kilitli',
         twoSites: 'Birden çok şantiye',
         empty: 'Bu ay puantaj yok',
     },

@@ -34,7 +34,11 @@ export function DailyFooter({ day, draftStore, onSaved }) {
             <SaveFailureAlert draftStore={draftStore} />
             <View style={styles.totals}>
                 <View style={styles.counts}>
-                    {countsText ? <AppText variant="secondary">{countsText}</AppText> : null}
+                    {countsText ? (
+                        <AppText variant="secondary" style={styles.countsText}>
+                            {countsText}
+                        </AppText>
+                    ) : null}
                     {unmarkedCount > 0 ? (
                         <AppText variant="secondary" tone="warning">
                             {t('home.notMarked', { count: unmarkedCount })}
@@ -58,4 +62,5 @@ export function DailyFooter({ day, draftStore, onSaved }) {
 const styles = StyleSheet.create({
     totals: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
     counts: { columnGap: SPACING.sm, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+    countsText: { flexShrink: 1 },
 });

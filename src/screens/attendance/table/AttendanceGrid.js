@@ -20,7 +20,7 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 function getShadeColor({ date, isWeatherStoppage }) {
     if (isWeatherStoppage) {
-        return TONES.info.outline;
+        return TONES.info.tint;
     }
     return getWeekday(date) === SUNDAY ? COLOR_TOKENS.fill : undefined;
 }

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/ds';
 import { COLOR_TOKENS, FONT_FAMILIES, RADII, TONES } from '../../../theme/tokens';
-import { CELL_SIZE, LOCK_BAR_STYLE } from './gridLayout';
+import { CELL_SIZE } from './gridLayout';
 
 function getCellStyle({ pressed }) {
     return pressed ? [styles.cell, styles.pressed] : styles.cell;
@@ -24,7 +24,7 @@ export function DayCell({ label, content, isLocked, onPress }) {
                     styles.code,
                     tone && { backgroundColor: TONES[tone].tint },
                     lineCount > 1 && styles.stacked,
-                    isLocked && LOCK_BAR_STYLE,
+                    isLocked && styles.locked,
                 ]}
             >
                 {code}
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         paddingVertical: 10,
     },
+    locked: { backgroundColor: COLOR_TOKENS.fill },
     stacked: { borderColor: TONES.accent.text, borderWidth: 1, paddingVertical: 1 },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, FeatherIcon } from '../../../components/ds';
 import { SPACING, TONES } from '../../../theme/tokens';
-import { LOCK_BAR_STYLE } from './gridLayout';
 
 function hasTwoEntriesOnOneDate({ entries }) {
     return new Set(entries.map((entry) => entry.date)).size < entries.length;
@@ -14,12 +13,12 @@ export function TableLegend({ table }) {
     const { t } = useTranslation();
     const marks = [
         table.rows.some((row) => row.lockedPeriods.length > 0) && {
-            label: t('attendance.locked'),
-            symbol: <View style={[styles.swatch, LOCK_BAR_STYLE]} />,
+            label: t('attendance.table.lockedLegend'),
+            symbol: <FeatherIcon name="lock" size={12} />,
         },
         table.rows.some(hasTwoEntriesOnOneDate) && {
             label: t('attendance.table.twoSites'),
-            symbol: <View style={[styles.swatch, styles.twoSites]} />,
+            symbol: <View style={styles.twoSites} />,
         },
         table.days.some((day) => day.isWeatherStoppage) && {
             label: t('attendance.weatherStoppage'),
@@ -48,10 +47,12 @@ const styles = StyleSheet.create({
         rowGap: SPACING.xs,
     },
     mark: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
-    swatch: { borderRadius: 4, height: 12, width: 14 },
     twoSites: {
         backgroundColor: TONES.accent.tint,
         borderColor: TONES.accent.text,
+        borderRadius: 4,
         borderWidth: 1,
+        height: 12,
+        width: 14,
     },
 });

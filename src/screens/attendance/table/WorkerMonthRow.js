@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/ds';
+import { AppText, FeatherIcon } from '../../../components/ds';
 import { isDateInPeriod } from '../../../domain/dates';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../i18n/labels';
@@ -53,6 +53,7 @@ export function WorkerMonthRow({
             >
                 {row.name}
             </AppText>
+            {row.lockedPeriods.length > 0 ? <FeatherIcon name="lock" size={12} /> : null}
         </Pressable>
     );
     return (
@@ -63,7 +64,13 @@ export function WorkerMonthRow({
 }
 
 const styles = StyleSheet.create({
-    name: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
-    nameText: { fontFamily: FONT_FAMILIES.medium },
+    name: {
+        alignItems: 'center',
+        flex: 1,
+        flexDirection: 'row',
+        paddingLeft: SPACING.md,
+        paddingRight: SPACING.xs,
+    },
+    nameText: { flex: 1, fontFamily: FONT_FAMILIES.medium },
     pressed: { backgroundColor: COLOR_TOKENS.pressed },
 });

@@ -1,13 +1,10 @@
 // Sizes of the attendance grid.
-import { COLOR_TOKENS, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
+import { TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 
 export const CELL_SIZE = TOUCH_TARGET_SIZE;
 export const ROW_HEIGHT = CELL_SIZE + 1;
 export const TOTAL_WIDTH = 54;
 const MIN_NAME_WIDTH = 96;
-
-/** The bar below a cell that a paid settlement locks. */
-export const LOCK_BAR_STYLE = { borderBottomColor: COLOR_TOKENS.textMuted, borderBottomWidth: 2 };
 
 /** Fits whole day columns into `viewportWidth`, and gives the remainder to the names. */
 export function calculateGridLayout(viewportWidth, columnCount) {
