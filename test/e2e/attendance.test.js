@@ -33,3 +33,18 @@ it('opens the attendance table on today, with the names in view', async () => {
     const nameBox = await name.boundingBox();
     expect((await todayHeader.boundingBox()).x).toBeGreaterThan(nameBox.x + nameBox.width);
 });
+
+it('keeps each mark with its worker when the list recycles rows', async () => {
+    const app = await startFlow({ data: 'sample' });
+    await app.tap('Take attendance');
+    await app.tap('Ali Arslan: Overtime');
+    await app.typeText('Ali Arslan: Overtime hours', '2,5');
+
+    await app.page.mouse.wheel(0, 10_000);
+    await app.findControl(/^Yusuf .*: Full$/).waitFor();
+    const checkedCount = await app.page.getByRole('radio', { checked: true }).count();
+    await app.page.mouse.wheel(0, -10_000);
+    await app.waitForText('8 h + 2.5 h overtime');
+
+    expect(checkedCount).toBe(0);
+});

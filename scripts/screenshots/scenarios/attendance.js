@@ -96,6 +96,19 @@ async function captureTable(app, capture) {
 }
 
 export default [
+    {
+        name: 'attendance-first-use',
+        async run(app, capture) {
+            const { t } = app;
+            await app.tap(t('home.firstSite.title'));
+            await app.typeText(t('sites.form.name'), 'Çamlık');
+            await app.tap(t('common.save'));
+            await app.tap(/Çamlık/);
+            await app.tap(t('sites.detail.attendance'));
+            await app.waitForText(t('attendance.daily.noCrew.title'));
+            await capture('no-crew');
+        },
+    },
     ...['sample', 'extreme'].map((data) => ({
         name: `attendance-${data}`,
         data,

@@ -6,6 +6,7 @@ import { DatePickerDialog, DateStepper } from '../../../components/ds';
 import { useToday } from '../../../context/RuntimeContext';
 import { MIN_DATE } from '../../../domain/constants';
 import { shiftDate } from '../../../domain/dates';
+import { useDayTitle } from '../../../hooks/useDayTitle';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 export function DayStepper({ date, onChange }) {
@@ -13,14 +14,13 @@ export function DayStepper({ date, onChange }) {
     const { formatDatePattern, formatDay, formatWeekdayDate } = useFormatters();
     const today = useToday();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
-    const relativeKey = { [today]: 'common.today', [shiftDate(today, -1)]: 'common.yesterday' }[
-        date
-    ];
+    const getDayTitle = useDayTitle();
+    const isRecent = date >= shiftDate(today, -1);
     return (
         <>
             <DateStepper
-                title={relativeKey ? t(relativeKey) : formatDay(date)}
-                caption={relativeKey ? formatWeekdayDate(date) : formatDatePattern(date, 'EEEE')}
+                title={isRecent ? getDayTitle(date) : formatDay(date)}
+                caption={isRecent ? formatWeekdayDate(date) : formatDatePattern(date, 'EEEE')}
                 previous={{
                     label: t('common.previousDay'),
                     isDisabled: date <= MIN_DATE,

@@ -17,6 +17,7 @@ import { calculateGridLayout, CELL_SIZE, ROW_HEIGHT, TOTAL_WIDTH } from './gridL
 import { WorkerMonthRow } from './WorkerMonthRow';
 
 const NO_SCROLL_ANCHORING = { disabled: true };
+const OFFSCREEN_ROW_COUNT = 3;
 
 function getShadeColor({ date, isWeatherStoppage }) {
     if (isWeatherStoppage) {
@@ -43,7 +44,13 @@ export function AttendanceGrid({ table, onOpenDay, onOpenEntry, onOpenWorker }) 
     const today = useToday();
     const viewportWidth = useWindowDimensions().width;
     const scrollViewRef = useRef(null);
+    const isLaidOut = useRef(false);
     const [scrollX] = useState(() => new Animated.Value(0));
+    const [trackScroll] = useState(() =>
+        Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+            useNativeDriver: true,
+        }),
+    );
     const describeCell = useMemo(() => createCellDescriber(t, formatters), [t, formatters]);
     const columns = table.days.map((day) => createColumn(day, formatters, today));
     const { visibleColumnCount, nameWidth, contentWidth } = calculateGridLayout(
@@ -57,12 +64,14 @@ export function AttendanceGrid({ table, onOpenDay, onOpenEntry, onOpenWorker }) 
         total: { left: viewportWidth - TOTAL_WIDTH, transform },
     };
 
+    /** Only the first layout scrolls, so the grid stays where it was after an edit. */
     function scrollToToday() {
         const hiddenColumnCount =
             columns.findIndex((column) => column.isToday) + 1 - visibleColumnCount;
-        if (hiddenColumnCount > 0) {
+        if (!isLaidOut.current && hiddenColumnCount > 0) {
             scrollViewRef.current.scrollTo({ x: hiddenColumnCount * CELL_SIZE, animated: false });
         }
+        isLaidOut.current = true;
     }
 
     return (
@@ -74,9 +83,7 @@ export function AttendanceGrid({ table, onOpenDay, onOpenEntry, onOpenWorker }) 
             snapToInterval={CELL_SIZE}
             scrollEventThrottle={1}
             style={[styles.grid, { maxHeight: (table.rows.length + 2) * ROW_HEIGHT }]}
-            onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-                useNativeDriver: true,
-            })}
+            onScroll={trackScroll}
         >
             <View style={{ width: contentWidth }} onLayout={scrollToToday}>
                 <View style={[styles.shades, pinnedStyles.row]}>
@@ -87,6 +94,7 @@ export function AttendanceGrid({ table, onOpenDay, onOpenEntry, onOpenWorker }) 
                 <DayHeaderRow columns={columns} pinnedStyles={pinnedStyles} onOpenDay={onOpenDay} />
                 <FlashList
                     nestedScrollEnabled
+                    drawDistance={OFFSCREEN_ROW_COUNT * ROW_HEIGHT}
                     data={table.rows}
                     keyExtractor={(row) => row.workerId}
                     renderItem={({ item }) => (
