@@ -104,7 +104,7 @@ export default [
             await app.typeText(t('sites.form.name'), 'Çamlık');
             await app.tap(t('common.save'));
             await app.tap(/Çamlık/);
-            await app.tap(t('sites.detail.attendance'));
+            await app.tap(t('home.takeAttendance'));
             await app.waitForText(t('attendance.daily.noCrew.title'));
             await capture('no-crew');
         },
