@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, FeatherIcon, PressableArea } from '../../components/ds';
-import { COLOR_TOKENS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { COLOR_TOKENS, SPACING } from '../../theme/tokens';
 import { describeWeather } from './describeWeather';
 import { useSiteWeather } from './useSiteWeather';
 import { WeatherIcon } from './WeatherIcon';
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         flexDirection: 'row',
         gap: SPACING.md,
-        minHeight: TOUCH_TARGET_SIZE,
+        // The height of the three text lines, so that the roster does not shift when the weather arrives.
+        minHeight: 54,
     },
 });
