@@ -1,10 +1,12 @@
 // The preview's entry point: passes fakes to the same createApp as the phone.
 //
-// Address parameters: `data` (empty, sample or extreme) replaces the ledger, `locale` is the
-// device's language, `now` sets the clock, and a fake's name sets its mode.
+// Address parameters: `data` replaces the ledger with a sample data set or a benchmark ledger,
+// `locale` is the device's language, `now` sets the clock, and a fake's name sets its mode.
 import featherUrl from '@react-native-vector-icons/feather/fonts/Feather.ttf';
 import { AppRegistry } from 'react-native';
 
+import { LEDGER_PROFILES } from '../bench/ledgerProfiles';
+import { seedLedger } from '../bench/seed/seedLedger';
 import { createApp } from '../src/App';
 import { createServiceContext, createServices } from '../src/services';
 import { FONT_FAMILIES } from '../src/theme/tokens';
@@ -34,7 +36,11 @@ async function replaceLedger(adapters, dataSetName) {
     await context.database.runInTransaction((connection) => {
         const runInline = (callback) => callback(connection);
         const database = { runExclusive: runInline, runInTransaction: runInline };
-        return DATA_SETS[dataSetName](createServices({ ...context, database }), context);
+        const inlineContext = { ...context, database };
+        const services = createServices(inlineContext);
+        return dataSetName in LEDGER_PROFILES
+            ? seedLedger(services, inlineContext, LEDGER_PROFILES[dataSetName], 1)
+            : DATA_SETS[dataSetName](services, inlineContext);
     });
     await context.database.close();
 }
