@@ -25,6 +25,21 @@ export default [
         },
     })),
     {
+        name: 'analytics-many-sites',
+        data: 'manySites',
+        async run(app, capture) {
+            await app.tap(app.t('home.analytics'));
+            await choosePeriod(app, 'allDates');
+            await capturePages(app, capture, 'all-dates', 2);
+            await app.page.mouse.wheel(0, 1400);
+            await capture('all-dates-lines');
+            await choosePeriod(app, 'lastMonth');
+            await capturePages(app, capture, 'one-site', 2);
+            await choosePeriod(app, 'thisMonth');
+            await capturePages(app, capture, 'negative', 2);
+        },
+    },
+    {
         name: 'analytics-empty',
         async run(app, capture) {
             await app.tap(app.t('home.analytics'));
@@ -32,6 +47,7 @@ export default [
             await capture('no-records');
             await app.setMode('ledgerFile', 'readError');
             await choosePeriod(app, 'allDates');
+            await app.waitForText(app.t('common.loadFailed'));
             await capture('read-error');
         },
     },

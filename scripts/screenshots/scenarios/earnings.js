@@ -16,6 +16,7 @@ async function openEarnings(app, workerName) {
     await app.typeText(app.t('common.search'), workerName);
     await app.tap(startsWith(workerName));
     await choosePeriod(app, 'lastMonth');
+    await app.waitForText(app.t('earnings.settlement.none'));
 }
 
 async function runPayroll(app, capture) {
@@ -37,10 +38,11 @@ async function runPayroll(app, capture) {
     await capture('confirmation');
     await app.setMode('ledgerFile', 'diskFull');
     await app.tap(t('earnings.payroll.confirm'));
+    await app.waitForText(t('errors.DISK_FULL'));
     await capture('disk-full');
     await app.setMode('ledgerFile', 'working');
     await app.tap(t('earnings.payroll.confirm'));
-    await app.waitForText(t('earnings.payroll.settled'));
+    await app.waitForText(t('earnings.payroll.selected', { count: 0 }));
     await capture('remainder');
     await app.tap(t('earnings.payroll.selectAll'));
     await app.tap(/ · ₺/);
@@ -52,6 +54,7 @@ async function runPayroll(app, capture) {
 async function runSettlement(app, capture) {
     const { t } = app;
     await app.tap(t('home.earnings'));
+    await app.waitForText(t('earnings.chooseWorker'));
     await capture('workers');
     await app.tap(t('common.back'));
     await openEarnings(app, 'Cem Öztürk');
@@ -70,6 +73,7 @@ async function runSettlement(app, capture) {
     await scrollList(app, 2000);
     await capture('bottom');
     await app.tap(t('earnings.settlements.title'));
+    await app.waitForText(t('terms.settlementStatus.paid'));
     await capture('settlements');
     await app.tap(new RegExp(`2027.*${t('terms.settlementStatus.paid')}`));
     await capture('settlement');
@@ -77,10 +81,12 @@ async function runSettlement(app, capture) {
     await capture('reopen');
     await app.tap(t('common.cancel'));
     await app.tap(t('earnings.showEarnings'));
+    await app.waitForText(t('earnings.includesLaterPeriods'));
     await capture('paid');
     await app.tap(startsWith(`${t('common.period')}:`));
     await app.pickDate(startsWith(`${t('common.to')}:`), '2027-04-06');
     await app.tap(t('common.apply'));
+    await app.waitForText(t('earnings.overlap.title', { count: 2 }));
     await capture('overlap');
 }
 
@@ -106,6 +112,7 @@ async function runCorrections(app, capture) {
     await capture('adjustment-delete');
     await app.tap(t('common.delete'));
     await app.tap(t('earnings.recalculation.title'));
+    await app.waitForText(t('earnings.recalculation.unchanged'));
     await capture('recalculation');
 }
 
@@ -120,12 +127,15 @@ export default [
         async run(app, capture) {
             const { t } = app;
             await app.tap(t('home.earnings'));
+            await app.waitForText(t('earnings.noWorkers.title'));
             await capture('no-workers');
             await app.tap(t('common.back'));
             await app.tap(t('home.payday'));
+            await app.waitForText(t('earnings.payroll.empty.title'));
             await capture('payroll');
             await app.setMode('ledgerFile', 'readError');
             await choosePeriod(app, 'lastWeek');
+            await app.waitForText(t('common.loadFailed'));
             await capture('read-error');
         },
     },

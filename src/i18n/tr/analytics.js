@@ -8,13 +8,13 @@ export default {
     percent: '%{{value}}',
     axisUnit: {
         one: '{{value}}',
-        thousand: '{{value}} B',
+        thousand: '{{value}} bin',
         million: '{{value}} Mn',
         billion: '{{value}} Mr',
     },
     totals: { income: 'Gelir', cost: 'İşçilik + gider', result: 'Fark' },
     empty: {
-        title: 'Bu dönemde gösterilecek kayıt yok',
+        title: 'Bu dönemde kayıt yok',
         message: 'Puantaj, gelir ya da gider girildiğinde grafikler burada görünür.',
     },
     siteCost: {

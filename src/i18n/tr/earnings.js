@@ -14,11 +14,12 @@ export default {
     owesYou: 'Size {{amount}} borçlu',
     carriesTo: '{{month}} ayına devreder',
     carriesForward: 'sonraki döneme devreder',
+    includesLaterPeriods: 'Sonraki dönem hesapları dahil',
     sendStatement: 'Ekstre gönder',
     showEarnings: 'Hakedişi göster',
     showUnsettled: 'Kalan günlere git · {{period}}',
     addAdjustment: 'Prim ya da kesinti ekle',
-    addAdjustmentDetail: 'Prim, kesinti ya da götürü iş',
+    addAdjustmentDetail: 'Götürü iş de buradan eklenir',
     payableSection: 'Kalan alacak',
     cashSection: 'Avanslar ve ödemeler',
     time: {

@@ -9,6 +9,8 @@ const MAX_BAR_COUNT = 20;
 const MAX_LABEL_LENGTH = 15;
 const BAR_PITCH = 30;
 const AXIS_HEIGHT = 56;
+// The library centres a label on its tick, so a tick at the right edge would be cut off.
+const DOMAIN_HEADROOM = 1.12;
 
 function shortenLabel(label) {
     const characters = [...label];
@@ -33,6 +35,9 @@ export function SiteCostChart({ rows }) {
         label: t(`analytics.${name}`),
         color: SERIES_COLORS[name],
     }));
+    const maxMinorUnits = Math.max(
+        ...bars.map((bar) => Math.max(0, bar.labourMinorUnits) + bar.expensesMinorUnits),
+    );
     const noteKey = rows.length > bars.length ? 'limitedNote' : 'note';
     return (
         <ChartFrame
@@ -52,8 +57,9 @@ export function SiteCostChart({ rows }) {
                 barRadius={2}
                 labelStrategy="show"
                 legend={false}
-                yTickCount={3}
-                formatYLabel={formatAxisLabel}
+                yDomain={{ includeZero: true, max: maxMinorUnits * DOMAIN_HEADROOM }}
+                yTickCount={2}
+                formatYLabel={(tick) => (tick > maxMinorUnits ? '' : formatAxisLabel(tick))}
             />
         </ChartFrame>
     );

@@ -30,6 +30,9 @@ export function EarningsSummary({ earnings }) {
                         {getDebtLabel(t, formatters, earnings)}
                     </AppText>
                 ) : null}
+                {earnings.payableMinorUnits > 0 && earnings.laterSettledMinorUnits !== 0 ? (
+                    <AppText variant="secondary">{t('earnings.includesLaterPeriods')}</AppText>
+                ) : null}
                 {settlement ? (
                     <StatusBadge {...getSettlementStatus(t, formatters, settlement)} />
                 ) : null}

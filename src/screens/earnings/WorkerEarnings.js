@@ -45,7 +45,9 @@ export function WorkerEarnings({ workerId, chosenPeriod }) {
         onPress: () => setOpenSheet('statement'),
     };
 
-    function getMainAction({ settlement, overlappingSettlements, payableMinorUnits }) {
+    function getMainAction() {
+        const { settlement, overlappingSettlements, payableMinorUnits, laterSettledMinorUnits } =
+            earnings;
         if (overlappingSettlements.length > 0) {
             const [unsettledPeriod] = findUnsettledPeriods(period, overlappingSettlements);
             return unsettledPeriod
@@ -55,7 +57,9 @@ export function WorkerEarnings({ workerId, chosenPeriod }) {
                   }
                 : statementAction;
         }
-        return settlement?.status === 'paid' && payableMinorUnits === 0
+        // An amount left from a later settlement is paid there, so that it counts for that period.
+        const hasOwnPayable = payableMinorUnits > 0 && laterSettledMinorUnits === 0;
+        return settlement?.status === 'paid' && !hasOwnPayable
             ? statementAction
             : { label: t('earnings.settlement.record'), onPress: () => setOpenSheet('settlement') };
     }
@@ -76,7 +80,7 @@ export function WorkerEarnings({ workerId, chosenPeriod }) {
                     />
                 </FilterBar>
             }
-            footer={earnings ? <ActionButton {...getMainAction(earnings)} /> : null}
+            footer={earnings ? <ActionButton {...getMainAction()} /> : null}
         >
             {isFuture ? (
                 <FuturePeriodView />

@@ -13,8 +13,9 @@ export function listLaterAmounts(statement) {
 }
 
 function listPeriodLines(t, formatters, { totals, adjustments, netMinorUnits }) {
+    const wagesLine = { id: 'wages', minorUnits: totals.wagesMinorUnits };
     return [
-        { id: 'wages', minorUnits: totals.wagesMinorUnits },
+        ...(adjustments.length > 0 ? [wagesLine] : []),
         ...adjustments.map(({ id, type, date, reason, signedAmountMinorUnits }) => ({
             id,
             adjustmentId: id,
@@ -22,7 +23,7 @@ function listPeriodLines(t, formatters, { totals, adjustments, netMinorUnits }) 
             subtitle: joinDetails(formatters.formatDay(date), reason),
             minorUnits: signedAmountMinorUnits,
         })),
-        { id: 'gross', minorUnits: totals.earnedMinorUnits, isTotal: true },
+        { id: 'gross', minorUnits: totals.earnedMinorUnits, isTotal: adjustments.length > 0 },
         { id: 'advances', minorUnits: -totals.advancesMinorUnits },
         { id: 'payments', minorUnits: -totals.paymentsMinorUnits },
         { id: 'net', minorUnits: netMinorUnits, isTotal: true },

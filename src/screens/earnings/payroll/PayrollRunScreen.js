@@ -12,7 +12,6 @@ import {
     ScreenLayout,
 } from '../../../components/ds';
 import { useToday } from '../../../context/RuntimeContext';
-import { getPresetPeriod } from '../../../domain/periodPresets';
 import { useSiteOptions } from '../../../hooks/useOptions';
 import { FuturePeriodView } from '../FuturePeriodView';
 import { PayrollConfirmationSheet } from './PayrollConfirmationSheet';
@@ -34,7 +33,7 @@ export function PayrollRunScreen({ navigation, route }) {
     const [editedWorkerId, setEditedWorkerId] = useState(null);
     const [isConfirming, setIsConfirming] = useState(false);
 
-    const period = query.data?.period ?? chosenPeriod ?? getPresetPeriod('lastMonth', today);
+    const { period } = query;
     const lines = createPayrollLines(query.data?.rows ?? [], edits);
     const selectedLines = lines.filter((line) => line.isSelected);
     const editedLine = lines.find((line) => line.worker.id === editedWorkerId);
@@ -46,6 +45,11 @@ export function PayrollRunScreen({ navigation, route }) {
         if (await discardEdits()) {
             navigation.setParams({ period: newPeriod });
         }
+    }
+
+    function finishRun(savedLines) {
+        resetSavedLines(savedLines);
+        query.markOutdated();
     }
 
     function showEarnings({ worker }) {
@@ -123,7 +127,7 @@ export function PayrollRunScreen({ navigation, route }) {
                 <PayrollConfirmationSheet
                     period={period}
                     lines={selectedLines}
-                    onSaved={resetSavedLines}
+                    onSaved={finishRun}
                     onDismiss={() => setIsConfirming(false)}
                 />
             ) : null}
