@@ -246,6 +246,20 @@ describe('a whole list', () => {
         ]);
     });
 
+    it.each(['Günlük saat', 'Ücret türü', 'Mesai ücreti'])(
+        'does not read rates from the column %s',
+        (label) => {
+            expect(readCrew(`İsim\t${label}\tYevmiye\nAli\t8\t1000`)).toEqual([['Ali', 100_000]]);
+        },
+    );
+
+    it('reads the lines beside one that is far too long', () => {
+        expect(readCrew(`${'x'.repeat(100_000)}\nAli 1000`)).toEqual([
+            'LINE_UNCLEAR',
+            ['Ali', 100_000],
+        ]);
+    });
+
     it('refuses text in the rate column', () => {
         expect(readCrew('İsim\tÜcret\nAli\tsorulacak')).toEqual(['NOT_A_NUMBER']);
     });

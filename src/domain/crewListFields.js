@@ -21,8 +21,10 @@ const LETTER = /\p{L}/u;
 /** Removes the punctuation, emphasis marks and emoji around a name. */
 function trimName(text) {
     const name = text
+        .replace(/\.{2,}/g, ' ')
+        .replace(/\( *\)/g, ' ')
         .replace(/^[\s"“”*_~)\-–—.]+/, '')
-        .replace(/(?:[^\p{L}\p{M}\d).>]|\.{2,}|\( *\))+$/u, '');
+        .replace(/[^\p{L}\p{M}\d).>]+$/u, '');
     return /^[^(]*\)$/.test(name) ? trimName(name.slice(0, -1)) : name;
 }
 

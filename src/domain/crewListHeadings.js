@@ -5,11 +5,17 @@ import { normalizeSearchText } from './search';
 const DELIMITERS = ['\t', ';', '|', ','];
 
 // The patterns match the output of toWords.
+const RATE_PREFIX = '(gunluk|saatlik|saat|net|birim|daily|hourly|day|pay)';
+const RATE_WORD = '(yevmiye|yevmiyesi|ucret|ucreti|fiyat|gundelik|rate|wage|wages|pay)';
+const RATE_UNIT = 'gun|gunluk|saat|saatlik|per|day|daily|hour|hourly|net|tutari';
+const CURRENCY = 'tl|try|usd|eur|gbp|azn';
 const COLUMN_PATTERNS = {
     name: /^((isci|iscinin|personel|personelin|calisan|worker|employee|full|first) ?)?(ad|adi|isim|ismi|isimler|name|names)( ?(ve )?(soyad|soyadi|soyisim|surname))?$|^(isci|personel|calisan|worker|employee)$/,
     surname: /^(soyad|soyadi|soyisim|surname|last ?name)$/,
     phone: /^(tel|telefon|telefonu|cep|gsm|phone|mobile)( |$)/,
-    rate: /^((gunluk|saatlik|saat|net|birim|daily|hourly|day|pay) ?)?(yevmiye|yevmiyesi|ucret|ucreti|fiyat|gundelik|gunluk|saatlik|rate|wage|wages|pay)( |$)/,
+    rate: new RegExp(
+        `^(${RATE_PREFIX} ?)?${RATE_WORD}( (${CURRENCY}|${RATE_UNIT}))*$|^(gunluk|saatlik)( (${CURRENCY}))?$`,
+    ),
 };
 const WORKER_WORD = /^(isci|personel|calisan|worker|employee)$/;
 const TITLE_WORDS =

@@ -7,7 +7,10 @@ const LINE_BREAKS = /\r\n?|[\v\u2028\u2029]/g;
 // A spreadsheet quotes a cell that holds a line break. The delimiter beside it tells such a cell
 // from a whole list in quotation marks.
 const QUOTED_TEXT = '"(?:[^"]|""){0,1000}"';
-const ROW = new RegExp(`(?:${QUOTED_TEXT}(?=[\\t;,]))?(?:[\\t;,]${QUOTED_TEXT}|[^\\n])*\\n?`, 'y');
+const ROW = new RegExp(
+    `(?:${QUOTED_TEXT}(?=[\\t;,]))?(?:[\\t;,]${QUOTED_TEXT}|[^\\n\\t;,]+|[\\t;,])*\\n?`,
+    'y',
+);
 
 const DATE = '\\d{1,4}[./-]\\d{1,2}(?:[./-]\\d{1,4})?';
 const TIME = '(?:ÖÖ |ÖS )?\\d{1,2}[:.]\\d{2}(?::\\d{2})?(?: ?(?:[ap]\\.?m\\.?|ÖÖ|ÖS))?';

@@ -86,7 +86,6 @@ export default {
         leave: '{{leaveCount}}\u00A0on leave',
         locked: 'Paid and locked',
         notMarked: 'Not marked',
-        chooseEntry: 'This day is marked at more than one site. Which entry do you want to open?',
     },
     assignment: {
         title: 'Assign to a site',

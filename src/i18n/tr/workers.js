@@ -90,7 +90,6 @@ export default {
         leave: '{{leaveCount}}\u00A0gün izinli',
         locked: 'Ödendi, kilitli',
         notMarked: 'Yazılmadı',
-        chooseEntry: 'Bu gün birden fazla şantiyede yazılmış. Hangi kayıt açılsın?',
     },
     assignment: {
         title: 'Şantiyeye ata',

@@ -18,6 +18,7 @@ import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useWorkerOptions } from '../../hooks/useOptions';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { createOptions } from './workerLabels';
+import { WorkerNameCard } from './WorkerNameCard';
 
 /** `assignments` is the result of listCurrentAssignments for `params.workerId`. */
 function AssignmentForm({ params, assignments }) {
@@ -25,6 +26,7 @@ function AssignmentForm({ params, assignments }) {
     const navigation = useNavigation();
     const { assignWorker } = useServices().assignments;
     const workerOptions = useWorkerOptions().filter(({ worker }) => worker.isActive);
+    const fixedWorker = workerOptions.find(({ value }) => value === params.workerId);
     const [chosenMode, setChosenMode] = useState(null);
     const findAssignment = ({ workerId, siteId }) =>
         assignments.find(
@@ -60,15 +62,17 @@ function AssignmentForm({ params, assignments }) {
     );
     return (
         <ScreenLayout title={t('workers.assignment.title')} footer={<FormFooter form={form} />}>
+            {fixedWorker ? <WorkerNameCard name={fixedWorker.label} /> : null}
             <FormCard>
-                <FormChoiceInput
-                    form={form}
-                    name="workerId"
-                    control="sheet"
-                    label={t('common.worker')}
-                    options={workerOptions}
-                    isDisabled={Boolean(params.workerId)}
-                />
+                {params.workerId ? null : (
+                    <FormChoiceInput
+                        form={form}
+                        name="workerId"
+                        control="sheet"
+                        label={t('common.worker')}
+                        options={workerOptions}
+                    />
+                )}
                 <FormSiteInput form={form} projectName="projectId" />
                 <FormDateInput
                     form={form}

@@ -1,5 +1,5 @@
 import { createLedgerWithWorker, createSite, TODAY } from '../../../test/support/createLedger';
-import { tap } from '../../../test/support/renderApp';
+import { renderApp, tap } from '../../../test/support/renderApp';
 import { openWorkerProfile } from '../../../test/support/workerScreens';
 
 async function createLedgerWithTwoSites() {
@@ -58,6 +58,19 @@ it('changes the project at one site and keeps the other site', async () => {
     await tap('Save');
 
     expect(await listAssignmentNames(ledger)).toEqual(['Gebze', 'Çamlık/Block A']);
+});
+
+it('asks for the worker when it is opened from a site', async () => {
+    const ledger = await createLedgerWithTwoSites();
+    await renderApp(ledger);
+    await tap(/^Gebze/);
+    await tap('Assign a worker');
+
+    await tap(/^Worker:/);
+    await tap(/^Ali/);
+    await tap('Save');
+
+    expect(await listAssignmentNames(ledger)).toEqual(['Gebze']);
 });
 
 it('removes the worker from a site', async () => {

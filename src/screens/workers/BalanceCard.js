@@ -12,10 +12,15 @@ import {
 } from '../../components/ds';
 import { useSettings } from '../../context/RuntimeContext';
 import { formatShortMoney } from '../../domain/money';
+import { sumBy } from '../../domain/numbers';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getRateLabel, joinDetails } from '../../i18n/labels';
 import { SPACING } from '../../theme/tokens';
 import { formatWorkedHours, getBalanceLabel } from './workerLabels';
+
+// Longer figures do not fit side by side at 360 dp, so the amounts then get their own strip.
+const MAX_STRIP_CHARACTER_COUNT = 26;
+const TIME_METRIC_COUNT = 2;
 
 export function BalanceCard({ profile }) {
     const { t } = useTranslation();
@@ -31,6 +36,10 @@ export function BalanceCard({ profile }) {
         { label: t('workers.profile.advances'), value: formatFigure(totals.advancesMinorUnits) },
         { label: t('workers.profile.paid'), value: formatFigure(totals.paymentsMinorUnits) },
     ];
+    const fitsOneStrip = sumBy(metrics, ({ value }) => value.length) <= MAX_STRIP_CHARACTER_COUNT;
+    const strips = fitsOneStrip
+        ? [metrics]
+        : [metrics.slice(0, TIME_METRIC_COUNT), metrics.slice(TIME_METRIC_COUNT)];
     const otherAmounts = [
         {
             title: t('workers.form.openingBalance'),
@@ -63,7 +72,9 @@ export function BalanceCard({ profile }) {
                     </AppText>
                 </View>
             </View>
-            <MetricsPanel isFramed={false} metrics={metrics} />
+            {strips.map((strip) => (
+                <MetricsPanel key={strip[0].label} isFramed={false} metrics={strip} />
+            ))}
             {otherAmounts.map(({ title, subtitle, minorUnits }) => (
                 <ListRow
                     key={title}

@@ -1,11 +1,11 @@
 // One pasted line: a worker to select, or the text with the reason why it is left out.
 import { useTranslation } from 'react-i18next';
 
-import { FeatherIcon, ListRow } from '../../components/ds';
+import { CheckboxMark } from '../../components/CheckboxMark';
+import { ListRow } from '../../components/ds';
 import { collapseWhitespace } from '../../domain/search';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../i18n/labels';
-import { COLOR_TOKENS } from '../../theme/tokens';
 
 function describeDuplicate(t, { existingWorker, firstLineNumber }) {
     if (existingWorker) {
@@ -37,13 +37,7 @@ export function ImportPreviewRow({ row, isSelected, onToggle }) {
         <ListRow
             role="checkbox"
             aria-checked={isSelected}
-            leading={
-                <FeatherIcon
-                    name={isSelected ? 'check-square' : 'square'}
-                    size={22}
-                    color={isSelected ? COLOR_TOKENS.accent : COLOR_TOKENS.textMuted}
-                />
-            }
+            leading={<CheckboxMark isChecked={isSelected} />}
             title={input.name}
             subtitle={
                 isDuplicate ? describeDuplicate(t, row) : joinDetails(input.phone, input.notes)

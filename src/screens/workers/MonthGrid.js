@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, FeatherIcon } from '../../components/ds';
-import { requestChoice } from '../../context/confirmationStore';
 import { getWeekPeriod, isDateInPeriod, listDates } from '../../domain/dates';
 import { getSettlementPeriod } from '../../domain/settlement';
 import { useFormatters } from '../../hooks/useFormatters';
-import { joinDetails } from '../../i18n/labels';
 import { SPACING } from '../../theme/tokens';
 import { groupBy } from '../../utils/collections';
 import { MonthGridDay } from './MonthGridDay';
@@ -25,44 +23,24 @@ function listWeeks(period) {
 export function MonthGrid({ workerId, period, entries, settlements }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { formatDatePattern, formatWeekdayDate } = useFormatters();
+    const { formatDatePattern } = useFormatters();
     const weeks = listWeeks(period);
     const entriesByDate = groupBy(entries, (entry) => entry.date);
     const lockedPeriods = settlements
         .filter(({ status }) => status === 'paid')
         .map(getSettlementPeriod);
 
-    function chooseEntry(date, dayEntries) {
-        return requestChoice({
-            title: formatWeekdayDate(date),
-            message: t('workers.month.chooseEntry'),
-            choices: dayEntries.map((entry) => ({
-                value: entry,
-                label: joinDetails(entry.siteName, t(`terms.attendanceStatus.${entry.status}`)),
-                variant: 'secondary',
-            })),
-        });
-    }
-
-    async function openDay(date, dayEntries) {
-        const entry = dayEntries.length > 1 ? await chooseEntry(date, dayEntries) : dayEntries[0];
-        if (entry !== null) {
-            navigation.navigate('EntryForm', { workerId, date, siteId: entry?.siteId });
-        }
-    }
-
     function renderDay(date) {
-        const dayEntries = entriesByDate.get(date) ?? [];
         return (
             <View key={date} style={styles.column}>
                 {isDateInPeriod(date, period) ? (
                     <MonthGridDay
                         date={date}
-                        entries={dayEntries}
+                        entries={entriesByDate.get(date) ?? []}
                         isLocked={lockedPeriods.some((lockedPeriod) =>
                             isDateInPeriod(date, lockedPeriod),
                         )}
-                        onPress={() => openDay(date, dayEntries)}
+                        onPress={() => navigation.navigate('EntryForm', { workerId, date })}
                     />
                 ) : null}
             </View>

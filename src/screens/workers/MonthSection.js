@@ -33,16 +33,14 @@ export function MonthSection({ workerId, month, onChangeMonth }) {
         );
     }
 
-    function renderAdjustment({ id, type, date, reason, amountMinorUnits }) {
+    function renderAdjustment({ id, type, date, reason, signedAmountMinorUnits }) {
         return (
             <ListRow
                 key={id}
                 icon={ADJUSTMENT_ICONS[type]}
                 title={t(`terms.adjustmentType.${type}`)}
                 subtitle={joinDetails(formatters.formatDay(date), reason)}
-                value={formatters.formatSignedMoney(
-                    type === 'deduction' ? -amountMinorUnits : amountMinorUnits,
-                )}
+                value={formatters.formatSignedMoney(signedAmountMinorUnits)}
                 onPress={() =>
                     navigation.navigate('AdjustmentForm', { workerId, adjustmentId: id })
                 }

@@ -13,6 +13,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { PayTermsFields } from './PayTermsFields';
 import { PayTermsRow } from './PayTermsRow';
+import { WorkerNameCard } from './WorkerNameCard';
 
 function PayTermsForm({ profile: { worker, payTerms, payTermsHistory } }) {
     const { t } = useTranslation();
@@ -49,7 +50,8 @@ function PayTermsForm({ profile: { worker, payTerms, payTermsHistory } }) {
     });
     return (
         <ScreenLayout title={t('workers.payTerms.title')} footer={<FormFooter form={form} />}>
-            <PayTermsFields form={form} title={worker.name}>
+            <WorkerNameCard name={worker.name} />
+            <PayTermsFields form={form}>
                 <FormDateInput
                     form={form}
                     name="effectiveFrom"

@@ -21,6 +21,14 @@ it('offers to recalculate the entries that the new terms cover', async () => {
     expect(screen.getByText(/Ali already has attendance for 2–3 Mar 2027/)).toBeOnTheScreen();
 });
 
+it('opens the recalculation of the covered dates', async () => {
+    await saveRaise('2027-03-02');
+
+    await tap('Recalculate period');
+
+    expect(await screen.findByText('₺2,400.00')).toBeOnTheScreen();
+});
+
 it('keeps the balance when the recalculation is declined', async () => {
     await saveRaise('2027-03-02');
 

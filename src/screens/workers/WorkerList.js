@@ -25,15 +25,15 @@ export function WorkerList({ workers, emptyView }) {
 
     function renderWorker(worker) {
         const { id, name, type, siteNames, balanceMinorUnits } = worker;
+        const payLabel = joinDetails(
+            type === 'subcontractor' && t('terms.workerType.subcontractor'),
+            getRateLabel(t, { formatMoney: formatters.formatShortMoney }, worker),
+        );
         return (
             <ListRow
                 leading={<InitialsBadge name={name} />}
                 title={name}
-                subtitle={joinDetails(
-                    type === 'subcontractor' && t('terms.workerType.subcontractor'),
-                    getRateLabel(t, { formatMoney: formatters.formatShortMoney }, worker),
-                    siteNames,
-                )}
+                subtitle={siteNames ? `${payLabel}\n${siteNames}` : payLabel}
                 value={formatters.formatMoney(Math.abs(balanceMinorUnits))}
                 valueTone={balanceMinorUnits < 0 ? 'warning' : undefined}
                 valueCaption={balanceMinorUnits < 0 ? getBalanceLabel(t, balanceMinorUnits) : null}

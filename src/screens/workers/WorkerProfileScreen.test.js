@@ -11,7 +11,7 @@ import {
     settlePeriod,
     TODAY,
 } from '../../../test/support/createLedger';
-import { findControl, tap } from '../../../test/support/renderApp';
+import { findControl, tap, typeText } from '../../../test/support/renderApp';
 import { openWorkerProfile } from '../../../test/support/workerScreens';
 
 async function createLedgerWithEntry(values) {
@@ -85,6 +85,16 @@ describe('the month', () => {
         expect(await findControl('1 March · Full · Paid and locked')).toBeOnTheScreen();
     });
 
+    it('opens the entry form for a past day', async () => {
+        await openWorkerProfile(await createLedgerWithWorker());
+
+        await tap('5 April · Not marked');
+        await tap(/Half$/);
+        await tap('Save');
+
+        expect(await findControl('5 April · Half')).toBeOnTheScreen();
+    });
+
     it('offers no future day', async () => {
         await openWorkerProfile(await createLedgerWithWorker());
 
@@ -106,6 +116,28 @@ describe('the month', () => {
 
         expect(await findControl(/Broken drill/)).toHaveTextContent(/−₺200\.00/);
     });
+});
+
+it('sends the statement of the shown month', async () => {
+    const ledger = await createLedgerWithWorker();
+    await saveFullDays(ledger.services, ledger.worker, MARCH, 3);
+    await openWorkerProfile(ledger);
+
+    await tap('Previous month');
+    await tap('Send statement');
+    await tap('Text');
+
+    expect(JSON.stringify(ledger.adapters.shareSheet.sharedItems)).toContain('March 2027');
+});
+
+it('lists an advance that is added from the profile', async () => {
+    await openWorkerProfile(await createLedgerWithEntry());
+
+    await tap('Add advance');
+    await typeText('Amount', '400');
+    await tap('Save');
+
+    expect(await screen.findByText('−₺400.00')).toBeOnTheScreen();
 });
 
 it('dials the first number of the phone field', async () => {
