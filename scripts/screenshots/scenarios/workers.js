@@ -16,6 +16,7 @@ async function scrollTo(app, name) {
 async function captureProfile(app, capture) {
     const { t } = app;
     await app.tap(/^Cem Öztürk/);
+    await app.waitForText(t('workers.month.earned'));
     await capture('profile');
     await app.tap(t('common.previousMonth'));
     await scrollTo(app, t('workers.month.settle'));
@@ -69,6 +70,7 @@ export default [
             await app.tap(t('workers.form.direction.owedByWorker'));
             await capture('form-opening-balance');
             await app.tap(t('common.save'));
+            await app.findControl(/^Ali Yıldız/).waitFor();
             await app.tap(t('workers.import.title'));
             await capture('import');
             await app.typeText(t('workers.import.text'), CREW_LIST);

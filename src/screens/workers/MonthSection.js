@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LinkButton, ListRow, ListSection, MonthStepper, QueryView } from '../../components/ds';
-import { useServices } from '../../context/RuntimeContext';
 import { getMonthPeriod } from '../../domain/dates';
-import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../i18n/labels';
 import { SPACING } from '../../theme/tokens';
@@ -15,11 +13,11 @@ import { formatWorkedHours } from './workerLabels';
 
 const ADJUSTMENT_ICONS = { bonus: 'gift', deduction: 'minus', lumpSum: 'briefcase' };
 
-export function MonthSection({ workerId, month, onChangeMonth }) {
+/** `query` loads loadWorkerMonth for `month`. */
+export function MonthSection({ workerId, month, query, onChangeMonth }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const formatters = useFormatters();
-    const query = useAsyncQuery(useServices().workerProfile.loadWorkerMonth, [workerId, month]);
     const period = getMonthPeriod(month);
     const { totals, entries = [], settlements = [], adjustments = [] } = query.data ?? {};
 

@@ -25,7 +25,10 @@ export function WorkerProfileScreen({ navigation, route }) {
     const { t } = useTranslation();
     const { workerId } = route.params;
     const [month, setMonth] = useState(getMonth(useToday()));
-    const query = useAsyncQuery(useServices().workerProfile.loadWorkerProfile, [workerId]);
+    const { loadWorkerMonth, loadWorkerProfile } = useServices().workerProfile;
+    // The month loads first, so that the profile never opens on an empty grid.
+    const monthQuery = useAsyncQuery(loadWorkerMonth, [workerId, month]);
+    const query = useAsyncQuery(loadWorkerProfile, [workerId]);
     const editAction = {
         icon: 'edit-2',
         label: t('workers.form.editTitle'),
@@ -58,7 +61,12 @@ export function WorkerProfileScreen({ navigation, route }) {
                         />
                     )}
                     <BalanceCard profile={profile} />
-                    <MonthSection workerId={workerId} month={month} onChangeMonth={setMonth} />
+                    <MonthSection
+                        workerId={workerId}
+                        month={month}
+                        query={monthQuery}
+                        onChangeMonth={setMonth}
+                    />
                     <TransactionsSection
                         profile={profile}
                         statementPeriod={getMonthPeriod(month)}

@@ -39,7 +39,7 @@ it('finds a name typed without Turkish letters', async () => {
 
     await typeText('Search by name', 'isik');
 
-    await waitFor(() => expect(screen.queryByText('Ali')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Ali')).not.toBeOnTheScreen());
     expect(screen.getByText('İsmail IŞIK')).toBeOnTheScreen();
 });
 
@@ -49,7 +49,7 @@ it('filters by site', async () => {
     await tap('Site: All sites');
     await tap('Gebze');
 
-    expect(screen.queryByText('Ali')).toBeNull();
+    expect(screen.queryByText('Ali')).not.toBeOnTheScreen();
     expect(screen.getByText('İsmail IŞIK')).toBeOnTheScreen();
 });
 
@@ -62,7 +62,7 @@ it('filters by status', async () => {
     await tap('Inactive');
 
     expect(screen.getByText('Ali')).toBeOnTheScreen();
-    expect(screen.queryByText('İsmail IŞIK')).toBeNull();
+    expect(screen.queryByText('İsmail IŞIK')).not.toBeOnTheScreen();
 });
 
 it('clears filters that match nobody', async () => {
