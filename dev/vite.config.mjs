@@ -32,8 +32,6 @@ export default defineConfig(({ mode }) => ({
     // op-sqlite's worker requires this module only under Metro.
     worker: { format: 'es', rolldownOptions: { external: [/opsqlite-web-wasm-asset/] } },
     build: {
-        // React Navigation warns about minified component names.
-        minify: mode === 'production',
         // React Navigation warns about a screen component whose minified name is in lower case.
         minify: mode === 'production',
         rolldownOptions: { input: [resolvePath('index.html'), resolvePath('app.html')] },
