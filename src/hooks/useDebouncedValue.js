@@ -9,9 +9,11 @@ export function useDebouncedValue(value) {
     const scheduleUpdate = useMemo(() => debounce(setDebouncedValue, DEBOUNCE_MS), []);
 
     useEffect(() => {
-        scheduleUpdate(value);
+        if (value !== debouncedValue) {
+            scheduleUpdate(value);
+        }
         return scheduleUpdate.cancel;
-    }, [scheduleUpdate, value]);
+    }, [debouncedValue, scheduleUpdate, value]);
 
     return debouncedValue;
 }
