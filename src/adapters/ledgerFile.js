@@ -15,8 +15,6 @@ const getPath = (fileName) => `${DIRECTORY}/${fileName}`;
 export const ledgerFile = {
     getPath,
 
-    checkExists: () => BlobUtil.fs.exists(getPath('kalfa.db')),
-
     /** Includes the files of other libraries. Android has no directory before the first database. */
     listFileNames: async () =>
         (await BlobUtil.fs.exists(DIRECTORY)) ? BlobUtil.fs.ls(DIRECTORY) : [],

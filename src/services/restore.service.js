@@ -93,8 +93,8 @@ function replaceOpenLedger(context, { fileName, key }) {
 }
 
 async function switchToStagedLedger(context, { fileName, key }) {
-    await context.database.close();
     await context.ledgerFile.renameFile(fileName, await reserveNextLedger(context, key));
+    await context.database.close();
 }
 
 /**
@@ -105,8 +105,16 @@ async function switchToStagedLedger(context, { fileName, key }) {
 export async function restoreBackup(context, { stagedLedger }, { isLedgerLocked } = {}) {
     if (isLedgerLocked) {
         await switchToStagedLedger(context, stagedLedger);
-    } else {
+        return;
+    }
+    try {
         await replaceOpenLedger(context, stagedLedger);
+    } catch (error) {
+        // A ledger with a damaged page can open, yet its rows cannot be deleted.
+        if (!/disk image is malformed/i.test(error.message)) {
+            throw error;
+        }
+        await switchToStagedLedger(context, stagedLedger);
     }
 }
 

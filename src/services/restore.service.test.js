@@ -237,6 +237,21 @@ describe('restoreBackup', () => {
         expect(failingIndex).toBeGreaterThan(Object.keys(ledgerBefore.tables).length);
     }, 180_000);
 
+    it('restores beside a ledger that opens but has a damaged page', async () => {
+        const ledger = await createBackedUpLedger();
+        const recordsBefore = await dumpRecords(ledger.context);
+        const { rootpage: pageNumber } = await ledger.context.database.runExclusive((connection) =>
+            connection.getFirstRow("SELECT rootpage FROM sqlite_schema WHERE name = 'workers'"),
+        );
+        await ledger.context.database.close();
+        flipByte(ledger.adapters.ledgerFile.filePath, pageNumber * PAGE_BYTE_COUNT - 1000);
+        await ledger.services.ledger.openLedger();
+
+        await restoreFile(ledger, ledger.backupPath);
+
+        expect(await dumpRecords(ledger.context)).toEqual(recordsBefore);
+    });
+
     describe('with an empty keychain', () => {
         async function createLockedLedger() {
             const source = await createBackedUpLedger();

@@ -44,9 +44,11 @@ function createCaptureOnText(app, capture) {
 export default [
     {
         name: 'backup-create',
-        data: 'sample',
         async run(app, capture) {
             const captureOnText = createCaptureOnText(app, capture);
+            await app.tap(app.t('home.firstSite.title'));
+            await app.typeText(app.t('sites.form.name'), 'Çamlık');
+            await app.tap(app.t('common.save'));
             await app.waitForText(app.t('home.activeSites'));
             // The prompt appears when the date moves on.
             await app.page.evaluate(() => {

@@ -24,7 +24,7 @@ export function TypedConfirmationScreen({ keyPrefix, onConfirm, children }) {
             variant="destructive"
             label={t(`${keyPrefix}.confirm`)}
             failureTitle={t(`${keyPrefix}.failed`)}
-            failureMessage={form.failureMessage}
+            failureMessage={form.formState.errors.typedWord ? null : form.failureMessage}
             isBusy={form.isSaving}
             onPress={form.submit}
         />

@@ -25,8 +25,6 @@ export function createNodeLedgerFile(directory) {
         /** Runs before each statement. A test sets it to count statements, or to throw. */
         onExecute: null,
 
-        checkExists: async () => fs.existsSync(ledgerFile.filePath),
-
         listFileNames: async () => fs.readdirSync(directory),
 
         renameFile: async (from, to) => fs.renameSync(getPath(from), getPath(to)),
