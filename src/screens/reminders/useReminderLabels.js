@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../context/RuntimeContext';
 import { shiftDate, toDateString } from '../../domain/dates';
+import { useDayTitle } from '../../hooks/useDayTitle';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../i18n/labels';
 
@@ -15,18 +16,15 @@ export const REMINDER_ICONS = {
 
 export function useReminderLabels() {
     const { t } = useTranslation();
-    const { formatTime, formatWeekdayDate } = useFormatters();
-    const today = useToday();
-    const relativeDays = {
-        [shiftDate(today, -1)]: t('common.yesterday'),
-        [today]: t('common.today'),
-        [shiftDate(today, 1)]: t('reminders.tomorrow'),
-    };
+    const { formatTime } = useFormatters();
+    const getDayTitle = useDayTitle();
+    const tomorrow = shiftDate(useToday(), 1);
 
     /** `Tomorrow, 09:00` or `Thursday 15 April, 09:00` */
     function formatOccurrence(instant) {
         const date = toDateString(instant);
-        return `${relativeDays[date] ?? formatWeekdayDate(date)}, ${formatTime(instant)}`;
+        const day = date === tomorrow ? t('reminders.tomorrow') : getDayTitle(date);
+        return `${day}, ${formatTime(instant)}`;
     }
 
     /** `Monthly · Ali Yıldız · Çamlık`, or empty. */
