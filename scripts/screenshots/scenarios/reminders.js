@@ -24,14 +24,14 @@ export default [
             await app.pickDate(new RegExp(`^${t('common.date')}:`), '2027-03-31');
             await app.tap(t('common.save'));
             await capture('time-passed');
-            await app.pickDate(new RegExp(`^${t('reminders.form.time')}:`), '07:30');
+            await app.pickDate(new RegExp(`^${t('reminders.form.time')}:`), '16:30');
             await app.tap(t('reminders.repeat.monthly'));
             await capture('monthly');
             await app.tap(t('reminders.repeat.none'));
-            await app.pickDate(new RegExp(`^${t('common.date')}:`), '2027-04-07');
+            await app.pickDate(new RegExp(`^${t('common.date')}:`), '2027-04-06');
             await app.tap(t('common.save'));
             await capture('saved');
-            await setClock(app, '2027-04-07T07:30');
+            await setClock(app, '2027-04-06T16:30');
             await app.tap(t('reminders.closeBanner'));
             await app.tap(t('reminders.dismiss', { title: 'Beton siparişi' }));
             await capture('past');

@@ -6,7 +6,7 @@ export default {
     past: 'Geçmiş',
     tomorrow: 'Yarın',
     switchLabel: 'Hatırlat: {{title}}',
-    dismiss: 'Tamam: {{title}}',
+    dismiss: 'Kapat: {{title}}',
     closeBanner: 'Hatırlatıcıyı gizle',
     notOpened: 'Hatırlatıcı açılamadı',
     settingsNotOpened: 'Telefon ayarları açılamadı',

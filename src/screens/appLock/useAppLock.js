@@ -65,6 +65,9 @@ export function useAppLock() {
         }
     });
 
+    // At launch the app can become active between the first render and the subscription above.
+    useEffect(() => setAppState(AppState.currentState), []);
+
     const showOwedPrompt = useEffectEvent(() => {
         if (isPromptOwed.current) {
             isPromptOwed.current = false;

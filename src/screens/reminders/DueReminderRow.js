@@ -1,4 +1,4 @@
-// A reminder whose time has come. The row opens its screen, and `action` is an icon at its end.
+// A reminder whose time has come. The row opens its screen, and a button at its end closes it.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,13 +9,11 @@ import { ReminderSummary } from './ReminderSummary';
 import { SplitRow } from './SplitRow';
 import { REMINDER_ICONS } from './useReminderLabels';
 
-/** By default, `action` dismisses the reminder. */
+/** `action` is that button's `{ label, onPress }`. By default it dismisses the reminder. */
 export function DueReminderRow({ reminder, action }) {
     const { t } = useTranslation();
     const { openReminder, dismissReminder } = useReminders();
     const dismissAction = {
-        icon: 'check',
-        color: COLOR_TOKENS.accent,
         label: t('reminders.dismiss', { title: reminder.title }),
         onPress: () => dismissReminder(reminder),
     };
@@ -26,7 +24,12 @@ export function DueReminderRow({ reminder, action }) {
             subtitle={<ReminderSummary hasDetails reminder={reminder} instant={reminder.dueAt} />}
             control={
                 <View style={styles.action}>
-                    <IconAction size={20} {...(action ?? dismissAction)} />
+                    <IconAction
+                        icon="x"
+                        size={20}
+                        color={COLOR_TOKENS.textSecondary}
+                        {...(action ?? dismissAction)}
+                    />
                 </View>
             }
             onPress={() => openReminder(reminder)}

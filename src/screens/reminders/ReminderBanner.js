@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../context/RuntimeContext';
 import { listDueTriggers } from '../../domain/reminder';
 import { useAppStateListener } from '../../hooks/useAppStateListener';
-import { COLOR_TOKENS, GROUP_STYLE, SPACING } from '../../theme/tokens';
+import { COLOR_TOKENS, GROUP_STYLE, SPACING, TONES } from '../../theme/tokens';
 import { DueReminderRow } from './DueReminderRow';
 import { useReminders } from './ReminderContext';
 
@@ -41,7 +41,6 @@ export function ReminderBanner() {
             <DueReminderRow
                 reminder={trigger.reminder}
                 action={{
-                    icon: 'x',
                     label: t('reminders.closeBanner'),
                     onPress: () => setClosedIds([...closedIds, trigger.notificationId]),
                 }}
@@ -53,6 +52,7 @@ export function ReminderBanner() {
 const styles = StyleSheet.create({
     banner: {
         ...GROUP_STYLE,
+        backgroundColor: TONES.accent.tint,
         borderColor: COLOR_TOKENS.accent,
         borderWidth: 1.5,
         left: SPACING.sm,

@@ -2,7 +2,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, StatusBadge } from '../../components/ds';
-import { isReminderActive } from '../../domain/reminder';
 import { useReminders } from './ReminderContext';
 import { useReminderLabels } from './useReminderLabels';
 
@@ -12,7 +11,8 @@ export function ReminderSummary({ reminder, instant, hasDetails }) {
     const { sync } = useReminders();
     const { formatOccurrence, formatDetails } = useReminderLabels();
     const details = hasDetails ? formatDetails(reminder) : '';
-    const isUnscheduled = isReminderActive(reminder) && (sync.isDenied || sync.error);
+    const isUnscheduled =
+        reminder.isEnabled && instant === reminder.nextAt && (sync.isDenied || sync.error);
     return (
         <>
             <AppText variant="secondary">{formatOccurrence(instant)}</AppText>
