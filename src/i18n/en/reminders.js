@@ -62,7 +62,7 @@ export default {
         saved: 'Reminder saved',
         delete: 'Delete reminder',
         deleteTitle: 'Delete this reminder?',
-        deleteMessage: '“{{title}}” is deleted, and will not notify you again.',
+        deleteMessage: '“{{title}}” will be deleted and will not notify you again.',
         deleted: 'Reminder deleted',
         notDeleted: 'Not deleted',
     },
