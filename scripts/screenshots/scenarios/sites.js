@@ -37,7 +37,7 @@ export default [
             await app.setMode('ledgerFile', 'working');
             await app.tap(t('common.tryAgain'));
             await capture('detail-top');
-            await app.findControl(t('sites.workers.assign.title')).scrollIntoViewIfNeeded();
+            await app.findControl(t('sites.projects.add')).scrollIntoViewIfNeeded();
             await capture('detail-bottom');
             await app.tap(t('sites.detail.more'));
             await app.tap(t('sites.delete.label'));

@@ -33,6 +33,7 @@ export function SiteDetail({ detail }) {
     const lifecycle = useSiteLifecycle(site);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const isArchived = site.status === 'archived';
+    const hasWorkers = assignments.length > 0;
     const openRoute = (route, params) => navigation.navigate(route, { siteId: site.id, ...params });
 
     const archiveItem = isArchived
@@ -54,6 +55,7 @@ export function SiteDetail({ detail }) {
                 <InlineAlert tone="neutral" icon="archive" message={t('sites.detail.archived')} />
             ) : null}
             <SiteSummary site={site} />
+            {hasWorkers || isArchived ? null : <SiteWorkersHeader site={site} />}
             <WeatherStrip site={site} />
             <ListSection title={t('home.records')}>
                 {RECORD_LINKS.map(({ labelKey, icon, route, params }) => (
@@ -68,9 +70,7 @@ export function SiteDetail({ detail }) {
                 ))}
             </ListSection>
             <SiteProjects detail={detail} />
-            {isArchived && assignments.length === 0 ? null : (
-                <SiteWorkersHeader site={site} hasWorkers={assignments.length > 0} />
-            )}
+            {hasWorkers ? <SiteWorkersHeader hasWorkers site={site} /> : null}
         </>
     );
 
