@@ -38,12 +38,16 @@ it('pays once when Confirm is tapped twice', async () => {
     expect(await readStoredBalance(app)).toContain(BALANCE_AFTER);
 });
 
-it('pays nothing unconfirmed when Pay is tapped twice', async () => {
+it('pays nothing when a second tap on Pay lands on the confirmation', async () => {
     const app = await startFlow({ data: 'sample' });
     await app.tap('Payday');
+    const { x, y, width, height } = await app.findControl(PAY_LABEL).boundingBox();
+    await app.tap(PAY_LABEL);
+    await app.findControl('Confirm').waitFor();
 
-    await app.findControl(PAY_LABEL).dblclick({ delay: 100 });
+    await app.page.mouse.click(x + width / 2, y + height / 2);
 
+    await app.findControl('Confirm').waitFor({ state: 'detached' });
     expect(await readStoredBalance(app)).toContain(BALANCE_BEFORE);
 });
 

@@ -31,12 +31,14 @@ export default [
             await app.tap(app.t('home.analytics'));
             await choosePeriod(app, 'allDates');
             await capturePages(app, capture, 'all-dates', 2);
-            await app.page.mouse.wheel(0, 1400);
+            await app.page.mouse.wheel(0, 2000);
             await capture('all-dates-lines');
             await choosePeriod(app, 'lastMonth');
             await capturePages(app, capture, 'one-site', 2);
             await choosePeriod(app, 'thisMonth');
             await capturePages(app, capture, 'negative', 2);
+            await app.tap(app.t('analytics.monthly.withoutWages'));
+            await capture('zeros');
         },
     },
     {

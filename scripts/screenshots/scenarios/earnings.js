@@ -116,12 +116,27 @@ async function runCorrections(app, capture) {
     await capture('recalculation');
 }
 
+async function runRecalculation(app, capture) {
+    const { t } = app;
+    await app.tap(t('home.workers'));
+    await app.tap(/^Ali Arslan/);
+    await app.tap(t('workers.payTerms.change'));
+    await app.typeText(t('workers.payTerms.rate.daily'), '1400');
+    await app.pickDate(startsWith(`${t('workers.payTerms.appliesFrom')}:`), '2027-03-15');
+    await app.tap(t('common.save'));
+    await app.tap(t('workers.payTerms.recalculate.confirm'));
+    await choosePeriod(app, 'lastMonth');
+    await app.page.getByRole('switch').waitFor();
+    await capture('raise');
+}
+
 export default [
     ...['sample', 'extreme'].flatMap((data) => [
         { name: `earnings-payroll-${data}`, data, run: runPayroll },
         { name: `earnings-settlement-${data}`, data, run: runSettlement },
     ]),
     { name: 'earnings-corrections', data: 'sample', run: runCorrections },
+    { name: 'earnings-recalculation', data: 'sample', run: runRecalculation },
     {
         name: 'earnings-empty',
         async run(app, capture) {

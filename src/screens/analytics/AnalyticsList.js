@@ -70,7 +70,7 @@ export function AnalyticsList({ analytics, includesLabour, onIncludesLabourChang
     const metrics = ['income', 'cost', 'result'].map((name) => ({
         label: t(`analytics.totals.${name}`),
         value: formatters.formatShortMoney(totals[`${name}MinorUnits`]),
-        tone: totals[`${name}MinorUnits`] < 0 ? 'danger' : undefined,
+        tone: name === 'result' && totals.resultMinorUnits < 0 ? 'danger' : undefined,
     }));
     const emptyView = (
         <EmptyView

@@ -12,6 +12,8 @@ import { CHART_THEME, SERIES_COLORS, useAxisFormatter, useChartWidth } from './c
 const CHART_HEIGHT = 200;
 const MONTHS_PER_YEAR = 12;
 const AMOUNT_DOMAIN = { includeZero: true, nice: true };
+// With only zeros, the library would label its axis in fractions of a minor unit.
+const EMPTY_DOMAIN = [0, 100_000];
 const DASH_PATTERN = [6, 4];
 
 export function MonthlyChart({ months, outgoingField, includesLabour, onIncludesLabourChange }) {
@@ -22,14 +24,21 @@ export function MonthlyChart({ months, outgoingField, includesLabour, onIncludes
     const isWithinYear = months.length <= MONTHS_PER_YEAR;
     const outgoingName = includesLabour ? 'cost' : 'expenses';
     const series = [
-        { yKey: 'incomeMinorUnits', label: t('analytics.income'), color: SERIES_COLORS.income },
+        {
+            yKey: 'incomeMinorUnits',
+            label: t('analytics.income'),
+            color: SERIES_COLORS.income,
+            dot: isWithinYear && { shape: 'circle', fill: 'series', radius: 4 },
+        },
         {
             yKey: outgoingField,
             label: t(`analytics.${outgoingName}`),
             color: SERIES_COLORS[outgoingName],
             strokeDasharray: DASH_PATTERN,
+            dot: isWithinYear && { shape: 'square', fill: 'series', radius: 3 },
         },
     ];
+    const hasAmounts = months.some((month) => series.some(({ yKey }) => month[yKey] !== 0));
     return (
         <ChartFrame series={series} note={t(`analytics.monthly.note.${outgoingName}`)}>
             <View style={styles.choice}>
@@ -52,10 +61,10 @@ export function MonthlyChart({ months, outgoingField, includesLabour, onIncludes
                 width={width}
                 height={CHART_HEIGHT}
                 theme={CHART_THEME}
-                yDomain={AMOUNT_DOMAIN}
+                yDomain={hasAmounts ? AMOUNT_DOMAIN : EMPTY_DOMAIN}
                 labelStrategy="skip"
                 legend={false}
-                showDots={isWithinYear}
+
                 showHorizontalGridLines
                 formatXLabel={(month) =>
                     formatDatePattern(`${month}-01`, isWithinYear ? 'LLL' : 'LLL yyyy')

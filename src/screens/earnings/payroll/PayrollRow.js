@@ -2,10 +2,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, FeatherIcon, ListRow, PressableArea } from '../../../components/ds';
+import { CHECKBOX_SIZE, CheckboxMark } from '../../../components/CheckboxMark';
+import { AppText, ListRow, PressableArea } from '../../../components/ds';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../i18n/labels';
-import { COLOR_TOKENS, SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { getDebtLabel } from '../earningsLabels';
 import { listLaterAmounts } from '../statementLines';
 
@@ -81,18 +82,13 @@ export function PayrollRow({ line, onToggle, onPress }) {
                 aria-checked={isSelected}
                 label={t('earnings.payroll.include', { workerName: worker.name })}
                 style={styles.checkboxTarget}
-                contentStyle={[styles.checkbox, isSelected && styles.checked]}
                 onPress={onToggle}
             >
-                {isSelected ? (
-                    <FeatherIcon name="check" size={16} color={COLOR_TOKENS.textOnAccent} />
-                ) : null}
+                <CheckboxMark isChecked={isSelected} />
             </PressableArea>
         </View>
     );
 }
-
-const CHECKBOX_SIZE = 22;
 
 // The checkbox lies over the row, since a screen reader cannot reach a control inside a button.
 const styles = StyleSheet.create({
@@ -104,14 +100,4 @@ const styles = StyleSheet.create({
         position: 'absolute',
         width: TOUCH_TARGET_SIZE,
     },
-    checkbox: {
-        alignItems: 'center',
-        borderColor: COLOR_TOKENS.textMuted,
-        borderRadius: 6,
-        borderWidth: 1.5,
-        height: CHECKBOX_SIZE,
-        justifyContent: 'center',
-        width: CHECKBOX_SIZE,
-    },
-    checked: { backgroundColor: COLOR_TOKENS.accent, borderColor: COLOR_TOKENS.accent },
 });
