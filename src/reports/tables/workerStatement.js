@@ -1,5 +1,6 @@
 // A worker's statement, from the result of loadEarnings with the period's `entries` and `today`.
 // It goes to the worker, so it leaves out the notes on entries and transactions.
+import { listLaterAmounts } from '../../domain/laterAmounts';
 import { joinDetails } from '../../i18n/labels';
 import { createLabelledRow, createTable, defineColumn, defineSummedColumn } from '../tableModel';
 
@@ -32,20 +33,19 @@ export function listSummaryLines(locale, { previousBalanceMinorUnits, totals }) 
 }
 
 /** Returns the signed lines that lead from the closing balance to what is payable today. */
-export function listLaterLines(locale, statement) {
-    return [
-        createLine(locale, 'laterSettled', statement.laterSettledMinorUnits),
-        createLine(locale, 'laterAdvances', -statement.laterAdvancesMinorUnits),
-        createLine(locale, 'laterPayments', -statement.laterPaymentsMinorUnits),
-        createLine(locale, 'laterScheduled', -statement.laterScheduledMinorUnits),
-    ].filter((line) => line.amountMinorUnits !== 0);
+export function listLaterLines({ t }, statement) {
+    return listLaterAmounts(statement).map(({ id, minorUnits }) => ({
+        label: t(`earnings.lines.${id}`),
+        amountMinorUnits: minorUnits,
+    }));
 }
 
 /** Says in words who owes whom, since a sign alone is easy to misread. */
 export function describeBalance({ t, currency }, { signedPayableMinorUnits }) {
-    const key = ['owedByWorker', 'nothingOwed', 'owedToWorker'][
-        Math.sign(signedPayableMinorUnits) + 1
-    ];
+    if (signedPayableMinorUnits === 0) {
+        return t('reports.statement.nothingOwed');
+    }
+    const key = signedPayableMinorUnits > 0 ? 'owedToWorker' : 'owedByWorker';
     return t(`reports.statement.${key}`, { amount: Math.abs(signedPayableMinorUnits), currency });
 }
 
