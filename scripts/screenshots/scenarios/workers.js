@@ -91,9 +91,11 @@ export default [
             await app.tap(t('common.back'));
             await capture('list-with-inactive');
             await app.typeText(t('workers.list.search'), 'zzz');
+            await app.waitForText(t('common.noMatches'));
             await capture('no-matches');
             await app.setMode('ledgerFile', 'readError');
             await app.tap(t('common.clearFilters'));
+            await app.waitForText(t('common.loadFailed'));
             await capture('read-error');
         },
     },
@@ -104,6 +106,8 @@ export default [
             await app.tap(app.t('home.workers'));
             await capture('list');
             await app.typeText(app.t('workers.list.search'), 'cem ozturk');
+            await app.page.getByText(/^Ali /).first().waitFor({ state: 'detached' });
+            await capture('search');
             await captureProfile(app, capture);
             await captureForms(app, capture);
         },
