@@ -1,5 +1,6 @@
 // Writes a report's tables as a workbook, one sheet a table.
 import { CURRENCY_SYMBOLS } from '../domain/money';
+import { memoize } from './memoize';
 
 const MS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
@@ -69,10 +70,10 @@ function getColumnWidth({ formatters }, column, values) {
 function createSheet(utils, locale, heading, table) {
     const { columns, rows, totalRows, legend, notes = [], signatureLabels = [] } = table;
     const factories = createCellFactories(locale);
+    // Most values repeat, and SheetJS only reads a cell, so equal values share one object.
+    const cellGetters = columns.map(({ type }) => memoize(factories[type]));
     const createCells = (row) =>
-        row.map((value, index) =>
-            value === null ? undefined : factories[columns[index].type](value),
-        );
+        row.map((value, index) => (value === null ? undefined : cellGetters[index](value)));
     const createLine = (text) => [createTextCell(text)];
     const headingRows = [
         createLine(heading.title === table.name ? table.name : `${heading.title} · ${table.name}`),

@@ -3,18 +3,9 @@
 import { getTranslator } from '../i18n';
 import { createFormatters } from '../i18n/formatters';
 import { getCategoryLabel } from '../i18n/labels';
+import { memoize } from './memoize';
 
 const DATE_SEPARATORS = { en: '/', tr: '.' };
-
-function memoize(compute) {
-    const results = new Map();
-    return (key) => {
-        if (!results.has(key)) {
-            results.set(key, compute(key));
-        }
-        return results.get(key);
-    };
-}
 
 export function createReportLocale({ locale, currency }) {
     const t = getTranslator(locale);

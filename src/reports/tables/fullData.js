@@ -35,13 +35,19 @@ const PROJECT = defineField('project', 'text', 'projectName');
 const CREATED_AT = defineColumn('createdAt', 'dateTime', (record) =>
     lightFormat(record.createdAt, "yyyy-MM-dd'T'HH:mm"),
 );
-
-const listPayTermsColumns = (locale) => [
-    defineTerm(locale, 'payBasis', 'terms.payBasis'),
-    defineField('rate', 'money', 'rateMinorUnits'),
+const RATE = defineField('rate', 'money', 'rateMinorUnits');
+const OVERTIME_TERMS = [
     defineField('standardHours', 'number'),
     defineField('overtimeMultiplier', 'number'),
 ];
+
+/** Leaves a column empty for an entry without overtime, whose amount does not depend on it. */
+function limitToOvertime(column) {
+    return {
+        ...column,
+        getValue: (entry) => (entry.overtimeHours > 0 ? column.getValue(entry) : null),
+    };
+}
 
 const COLUMN_LISTS = {
     sites: (locale) => [
@@ -72,7 +78,9 @@ const COLUMN_LISTS = {
         defineColumn('effectiveFrom', 'date', ({ effectiveFrom }) =>
             effectiveFrom === MIN_DATE ? null : effectiveFrom,
         ),
-        ...listPayTermsColumns(locale),
+        defineTerm(locale, 'payBasis', 'terms.payBasis'),
+        RATE,
+        ...OVERTIME_TERMS,
     ],
     assignments: () => [
         WORKER,
@@ -88,8 +96,10 @@ const COLUMN_LISTS = {
         PROJECT,
         defineTerm(locale, 'status', 'terms.attendanceStatus'),
         defineSummedField('hours', 'number'),
-        defineSummedField('overtimeHours', 'number'),
-        ...listPayTermsColumns(locale),
+        limitToOvertime(defineSummedField('overtimeHours', 'number')),
+        defineTerm(locale, 'payBasis', 'terms.payBasis'),
+        RATE,
+        ...OVERTIME_TERMS.map(limitToOvertime),
         defineSummedField('amount', 'money', 'amountMinorUnits'),
         NOTE,
     ],

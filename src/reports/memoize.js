@@ -1,0 +1,10 @@
+/** Returns `compute` with a cache of its results, by its one argument. */
+export function memoize(compute) {
+    const results = new Map();
+    return (key) => {
+        if (!results.has(key)) {
+            results.set(key, compute(key));
+        }
+        return results.get(key);
+    };
+}
