@@ -133,12 +133,6 @@ export function activateWorker({ database, clock, idGenerator }, workerId) {
     });
 }
 
-export function hasWorkerRecords({ database }, workerId) {
-    return database.runExclusive((connection) =>
-        workersRepository.hasWorkerRecords(connection, workerId),
-    );
-}
-
 /** Throws WORKER_HAS_RECORDS if the worker has any; deactivate such a worker instead. */
 export function deleteWorker({ database }, workerId) {
     return database.runInTransaction(async (connection) => {
