@@ -107,6 +107,16 @@ export default [
             await app.tap(t('home.takeAttendance'));
             await app.waitForText(t('attendance.daily.noCrew.title'));
             await capture('no-crew');
+            await app.tap(t('common.back'));
+            await app.tap(t('sites.detail.more'));
+            await app.tap(new RegExp(t('sites.archive.label')));
+            await app.tap(t('sites.archive.confirm'));
+            await app.tap(new RegExp(t('sites.detail.attendanceTable')));
+            await app.tap(t('common.clearFilters'));
+            await app.waitForText(t('attendance.table.empty'));
+            await app.tap(t('home.takeAttendance'));
+            await app.waitForText(t('attendance.noSite.title'));
+            await capture('no-site');
         },
     },
     ...['sample', 'extreme'].map((data) => ({

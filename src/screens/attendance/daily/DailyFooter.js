@@ -32,23 +32,25 @@ export function DailyFooter({ day, draftStore, onSaved }) {
     return (
         <>
             <SaveFailureAlert draftStore={draftStore} />
-            <View style={styles.totals}>
-                <View style={styles.counts}>
-                    {countsText ? (
-                        <AppText variant="secondary" style={styles.countsText}>
-                            {countsText}
-                        </AppText>
-                    ) : null}
-                    {unmarkedCount > 0 ? (
-                        <AppText variant="secondary" tone="warning">
-                            {t('home.notMarked', { count: unmarkedCount })}
-                        </AppText>
-                    ) : null}
+            {day?.rows.length === 0 ? null : (
+                <View style={styles.totals}>
+                    <View style={styles.counts}>
+                        {countsText ? (
+                            <AppText variant="secondary" style={styles.countsText}>
+                                {countsText}
+                            </AppText>
+                        ) : null}
+                        {unmarkedCount > 0 ? (
+                            <AppText variant="secondary" tone="warning">
+                                {t('home.notMarked', { count: unmarkedCount })}
+                            </AppText>
+                        ) : null}
+                    </View>
+                    <AppText isNumeric variant="strong">
+                        {totalMinorUnits === null ? '—' : formatMoney(totalMinorUnits)}
+                    </AppText>
                 </View>
-                <AppText isNumeric variant="strong">
-                    {totalMinorUnits === null ? '—' : formatMoney(totalMinorUnits)}
-                </AppText>
-            </View>
+            )}
             <ActionButton
                 label={t('attendance.daily.save')}
                 isBusy={saveAction.isPending}

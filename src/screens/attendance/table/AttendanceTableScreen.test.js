@@ -67,6 +67,24 @@ it('opens the daily attendance of a date in the header', async () => {
     expect(await findControl('Ali: Full')).toBeChecked();
 });
 
+it('opens the profile of a tapped name', async () => {
+    await openWithThreeEntries();
+
+    await tap(/^Ali$/);
+
+    expect(await screen.findByText('You owe')).toBeOnTheScreen();
+});
+
+it('opens Reports on the chosen site', async () => {
+    await openWithThreeEntries();
+    await chooseSite('Gebze');
+
+    await tap('Export table');
+
+    expect(await screen.findByRole('heading', { name: 'Reports' })).toBeOnTheScreen();
+    expect(await findControl('Site: Gebze')).toBeOnTheScreen();
+});
+
 it('shows both entries of a day at two sites', async () => {
     const ledger = await createLedgerWithCrew();
     const { services, worker, otherSite } = ledger;
