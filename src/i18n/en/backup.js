@@ -7,7 +7,7 @@ export default {
     hidePassphrase: 'Hide passphrase',
     status: {
         title: 'Your records',
-        never: 'No backup yet. They are only on this phone.',
+        never: 'No backup yet. This phone has the only copy.',
         outdated: 'Changed since the backup of {{time}}',
         current: 'All in the backup of {{time}}',
     },
@@ -80,6 +80,6 @@ export default {
         BACKUP_DAMAGED:
             'This backup is incomplete or damaged. Download it again, or choose another.',
         BACKUP_TOO_NEW: 'A newer Kalfa made this backup. Update the app to restore it.',
-        BACKUP_TOO_LARGE: 'This file is over 1 GB, the most that a backup can be.',
+        BACKUP_TOO_LARGE: 'This file is too large. A backup is at most 1 GB.',
     },
 };

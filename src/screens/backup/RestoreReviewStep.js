@@ -1,4 +1,5 @@
 // Shows what the backup holds beside what it would replace, and restores it.
+import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge, InlineAlert, ListRow, ListSection, ScreenLayout } from '../../components/ds';
@@ -39,6 +40,9 @@ export function RestoreReviewStep({ file, inspection, isLedgerLocked }) {
             },
         },
     );
+
+    // Leaving would hide a failure, and let the user write to a ledger that is being replaced.
+    usePreventRemove(restoreAction.isPending, () => {});
 
     const footer = (
         <ActionFooter

@@ -81,6 +81,18 @@ it('says that nothing changed when the disk fills during the restore', async () 
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
 });
 
+it('stays on the screen while the restore runs', async () => {
+    const ledger = await createLedger();
+    await openBackupFile(ledger);
+    await findControl('Restore this backup');
+    ledger.adapters.keyStore.getKey = () => new Promise(() => {});
+    await tap('Restore this backup');
+
+    await tap('Back');
+
+    expect(screen.getByText('Restoring…')).toBeOnTheScreen();
+});
+
 it('names a wrong passphrase beside its field', async () => {
     await openBackupFile(await createLedger(), { passphrase: 'another passphrase' });
 
