@@ -1,11 +1,9 @@
 // A virtualized list that looks like ListSection.
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { COLOR_TOKENS, RADII, SPACING } from '../../theme/tokens';
 import { SectionHeader } from './SectionHeader';
-
-const NO_SCROLL_ANCHORING = { disabled: true };
+import { VirtualList } from './VirtualList';
 
 /**
  * `renderRow(item)` returns a row. Neighbours with the same `getSectionTitle(item)` form a group.
@@ -38,7 +36,7 @@ export function GroupedList({
     }
 
     return (
-        <FlashList
+        <VirtualList
             data={items}
             keyExtractor={getKey}
             renderItem={renderItem}
@@ -46,8 +44,6 @@ export function GroupedList({
             ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
             ListEmptyComponent={emptyView}
             contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             {...props}
         />
     );

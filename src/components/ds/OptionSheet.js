@@ -1,5 +1,4 @@
 // A sheet that picks one option. A long list is searchable and virtualized.
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { InitialsBadge } from './InitialsBadge';
 import { ListRow } from './ListRow';
 import { NoMatchesView } from './NoMatchesView';
 import { SearchBox } from './SearchBox';
+import { VirtualList } from './VirtualList';
 
 const MAX_UNSEARCHABLE_OPTION_COUNT = 7;
 
@@ -59,15 +59,13 @@ export function OptionSheet({ title, options, value, footer, onSelect, onDismiss
             <View style={styles.search}>
                 <SearchBox value={searchText} onChangeText={setSearchText} />
             </View>
-            <FlashList
+            <VirtualList
                 data={
                     query ? options.filter((option) => matchesSearch(option.label, query)) : options
                 }
                 keyExtractor={(option) => String(option.value)}
                 renderItem={({ item }) => renderOption(item)}
                 ListEmptyComponent={<NoMatchesView onClear={() => setSearchText('')} />}
-                keyboardShouldPersistTaps="handled"
-                maintainVisibleContentPosition={{ disabled: true }}
             />
         </BottomSheet>
     );

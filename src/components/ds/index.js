@@ -46,3 +46,4 @@ export { TextBox } from './TextBox';
 export { ToastHost } from './ToastHost';
 export { ToggleRow } from './ToggleRow';
 export { ToggleSwitch } from './ToggleSwitch';
+export { VirtualList } from './VirtualList';
