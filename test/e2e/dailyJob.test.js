@@ -32,11 +32,13 @@ it('shows the right balances after attendance, an advance and a reload', async (
     await app.waitForText('−₺200.00');
 
     await app.page.reload();
+    await app.waitForText('Active sites');
 
     const readControl = (name) => app.findControl(name).textContent();
     expect(await readControl(/^Cash balance/)).toContain('−₺200.00');
     expect(await readControl(/^Çamlık/)).toContain('₺2,838');
     await app.tap('Workers');
+    await app.waitForText('₺1,000.00 a day');
     expect(await readControl(/^Ali Yıldız/)).toContain('₺1,187.50');
     expect(await readControl(/^Cem Öztürk/)).toContain('₺1,000.50');
     expect(await readControl(/^İsmail Işık/)).toContain('₺450.00');
