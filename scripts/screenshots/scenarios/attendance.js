@@ -74,7 +74,7 @@ async function captureTable(app, capture) {
     await app.tap(t('common.back'));
     await chooseSite(app, 'Gebze');
     await app.tap(t('common.previousMonth'));
-    await app.findControl(/^21 /).scrollIntoViewIfNeeded();
+    await findCell(app, 'Ali', 19).scrollIntoViewIfNeeded();
     await capture('table-stoppage');
     await chooseSite(app, 'Çamlık');
     await app.tap(t('common.previousMonth'));
