@@ -31,7 +31,7 @@ export default [
             await app.tap(app.t('home.analytics'));
             await choosePeriod(app, 'allDates');
             await capturePages(app, capture, 'all-dates', 2);
-            await app.page.mouse.wheel(0, 2000);
+            await app.page.mouse.wheel(0, 1750);
             await capture('all-dates-lines');
             await choosePeriod(app, 'lastMonth');
             await capturePages(app, capture, 'one-site', 2);

@@ -63,6 +63,7 @@ export function MonthlyChart({ months, outgoingField, includesLabour, onIncludes
                 theme={CHART_THEME}
                 yDomain={hasAmounts ? AMOUNT_DOMAIN : EMPTY_DOMAIN}
                 labelStrategy="skip"
+                labelMinGap={SPACING.xl}
                 legend={false}
 
                 showHorizontalGridLines
