@@ -1,10 +1,10 @@
 // Writes a report's tables as a workbook, one sheet a table.
+import { MAX_NAME_LENGTH } from '../domain/constants';
 import { CURRENCY_SYMBOLS } from '../domain/money';
 import { memoize } from './memoize';
 
 const MS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
-const MAX_TEXT_WIDTH = 50;
 const FIXED_WIDTHS = { date: 11, dateTime: 17, signature: 18 };
 const RIGHT_ALIGNED_TYPES = ['money', 'number', 'date', 'dateTime'];
 // Room for a filter button beside the header, and for glyphs wider than a digit.
@@ -64,7 +64,7 @@ function getColumnWidth({ formatters }, column, values) {
     const { length } =
         column.type === 'money' ? formatters.formatMoney(Number(longestText)) : longestText;
     const margin = column.type === 'code' ? 1 : WIDTH_MARGIN;
-    return Math.min(Math.max(length, headerLength) + margin, MAX_TEXT_WIDTH);
+    return Math.min(Math.max(length, headerLength), MAX_NAME_LENGTH) + margin;
 }
 
 function createSheet(utils, locale, heading, table) {

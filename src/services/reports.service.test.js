@@ -192,7 +192,7 @@ describe('splitting', () => {
         ['pdf', 2500, 1],
         ['pdf', 2501, 2],
         ['xlsx', 20_000, 1],
-        ['xlsx', 20_001, 2],
+        ['xlsx', 20_001, 3],
     ])('plans %s with %d rows as %d files', async (format, rowCount, fileCount) => {
         const { services } = await createLedgerWithRows(rowCount);
 
@@ -222,7 +222,7 @@ describe('splitting', () => {
         );
         const notes = parts.flatMap((part) => part.rows.map((row) => row.Note));
         expect([notes.length, new Set(notes).size]).toEqual([20_001, 20_001]);
-        expect(parts.map((part) => part.totals[0]?.Out)).toEqual([undefined, 20_001]);
+        expect(parts.map((part) => part.totals[0]?.Out)).toEqual([undefined, undefined, 20_001]);
     }, 180_000);
 });
 

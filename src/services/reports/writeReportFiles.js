@@ -5,10 +5,14 @@ import { createFileHeading } from '../../reports/heading';
 import { renderHtml } from '../../reports/html/renderHtml';
 import { renderXlsx } from '../../reports/renderXlsx';
 
+// A report of over `maxRowCount` rows is split into files of `partRowCount`. A workbook's part is
+// smaller than the limit because each write leaves garbage in proportion to its cells, and that
+// of several full-size writes in a row adds up before it is collected.
 export const FILE_FORMATS = {
     pdf: {
         mimeType: 'application/pdf',
         maxRowCount: 2500,
+        partRowCount: 2500,
         writeFile: ({ pdfRenderer }, path, locale, heading, tables) =>
             pdfRenderer.writePdf(path, {
                 html: renderHtml(locale, heading, tables),
@@ -18,13 +22,19 @@ export const FILE_FORMATS = {
     xlsx: {
         mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
         maxRowCount: 20_000,
+        partRowCount: 10_000,
         writeFile: async ({ fileStore }, path, locale, heading, tables) =>
             fileStore.writeBase64(path, await renderXlsx(locale, heading, tables)),
     },
 };
 
+function getRowsPerFile(format, rowCount) {
+    const { maxRowCount, partRowCount } = FILE_FORMATS[format];
+    return rowCount > maxRowCount ? partRowCount : maxRowCount;
+}
+
 export function getFileCount(format, rowCount) {
-    return Math.ceil(rowCount / FILE_FORMATS[format].maxRowCount);
+    return Math.ceil(rowCount / getRowsPerFile(format, rowCount));
 }
 
 /** A timer, unlike a resolved promise, lets the screen draw and take a tap on Cancel. */
@@ -48,7 +58,7 @@ export async function writeReportFiles(context, report, { onProgress, signal }) 
         }
     }
 
-    const splitter = createFileSplitter(FILE_FORMATS[format].maxRowCount, async (tables) => {
+    const splitter = createFileSplitter(getRowsPerFile(format, rowCount), async (tables) => {
         const fileNumber = paths.length + 1;
         const fileHeading = createFileHeading(locale, heading, { format, fileNumber, fileCount });
         const path = await context.fileStore.createExportPath(fileHeading.fileName);
