@@ -1,7 +1,5 @@
-async function choosePeriod(app, preset) {
-    await app.tap(new RegExp(`^${app.t('common.period')}:`));
-    await app.tap(app.t(`terms.period.${preset}`));
-}
+import { choosePeriod } from '../choosePeriod';
+import { showReadError } from '../steps';
 
 /** Captures the list in `pageCount` steps of 450 dp. */
 async function capturePages(app, capture, stateName, pageCount) {
@@ -47,9 +45,7 @@ export default [
             await app.tap(app.t('home.analytics'));
             await app.waitForText(app.t('analytics.empty.title'));
             await capture('no-records');
-            await app.setMode('ledgerFile', 'readError');
-            await choosePeriod(app, 'allDates');
-            await app.waitForText(app.t('common.loadFailed'));
+            await showReadError(app, () => choosePeriod(app, 'allDates'));
             await capture('read-error');
         },
     },

@@ -1,14 +1,12 @@
+import { choosePeriod } from '../choosePeriod';
+import { matchFieldName, showReadError } from '../steps';
+
 const startsWith = (text) => new RegExp(`^${text}`);
 
 /** Scrolls the list under the middle of the screen. */
 async function scrollList(app, deltaY) {
     await app.page.mouse.move(180, 330);
     await app.page.mouse.wheel(0, deltaY);
-}
-
-async function choosePeriod(app, preset) {
-    await app.tap(startsWith(`${app.t('common.period')}:`));
-    await app.tap(app.t(`terms.period.${preset}`));
 }
 
 async function openEarnings(app, workerName) {
@@ -83,8 +81,8 @@ async function runSettlement(app, capture) {
     await app.tap(t('earnings.showEarnings'));
     await app.waitForText(t('earnings.includesLaterPeriods'));
     await capture('paid');
-    await app.tap(startsWith(`${t('common.period')}:`));
-    await app.pickDate(startsWith(`${t('common.to')}:`), '2027-04-06');
+    await app.tap(matchFieldName(t('common.period')));
+    await app.pickDate(matchFieldName(t('common.to')), '2027-04-06');
     await app.tap(t('common.apply'));
     await app.waitForText(t('earnings.overlap.title', { count: 2 }));
     await capture('overlap');
@@ -122,7 +120,7 @@ async function runRecalculation(app, capture) {
     await app.tap(/^Ali Arslan/);
     await app.tap(t('workers.payTerms.change'));
     await app.typeText(t('workers.payTerms.rate.daily'), '1400');
-    await app.pickDate(startsWith(`${t('workers.payTerms.appliesFrom')}:`), '2027-03-15');
+    await app.pickDate(matchFieldName(t('workers.payTerms.appliesFrom')), '2027-03-15');
     await app.tap(t('common.save'));
     await app.tap(t('workers.payTerms.recalculate.confirm'));
     await choosePeriod(app, 'lastMonth');
@@ -148,9 +146,7 @@ export default [
             await app.tap(t('home.payday'));
             await app.waitForText(t('earnings.payroll.empty.title'));
             await capture('payroll');
-            await app.setMode('ledgerFile', 'readError');
-            await choosePeriod(app, 'lastWeek');
-            await app.waitForText(t('common.loadFailed'));
+            await showReadError(app, () => choosePeriod(app, 'lastWeek'));
             await capture('read-error');
         },
     },

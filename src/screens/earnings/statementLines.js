@@ -1,16 +1,7 @@
 // A worker's statement as AmountRow props. A total is the sum of the lines above it, back to and
 // including the previous total of its section.
+import { listLaterAmounts } from '../../domain/laterAmounts';
 import { joinDetails } from '../../i18n/labels';
-
-/** Returns `{ id, minorUnits }` for each non-zero change to the result from after the period. */
-export function listLaterAmounts(statement) {
-    return [
-        { id: 'laterSettled', minorUnits: statement.laterSettledMinorUnits },
-        { id: 'laterAdvances', minorUnits: -statement.laterAdvancesMinorUnits },
-        { id: 'laterPayments', minorUnits: -statement.laterPaymentsMinorUnits },
-        { id: 'laterScheduled', minorUnits: -statement.laterScheduledMinorUnits },
-    ].filter(({ minorUnits }) => minorUnits !== 0);
-}
 
 function listPeriodLines(t, formatters, { totals, adjustments, netMinorUnits }) {
     const wagesLine = { id: 'wages', minorUnits: totals.wagesMinorUnits };

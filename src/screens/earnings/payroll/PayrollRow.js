@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { CHECKBOX_SIZE, CheckboxMark } from '../../../components/CheckboxMark';
 import { AppText, ListRow, PressableArea } from '../../../components/ds';
+import { listLaterAmounts } from '../../../domain/laterAmounts';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../i18n/labels';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
 import { getDebtLabel } from '../earningsLabels';
-import { listLaterAmounts } from '../statementLines';
 
 /** `26 days · advances ₺5,000 · carried in ₺3,000` */
 function getDetails(t, { formatShortMoney }, line) {
