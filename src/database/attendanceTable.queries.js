@@ -8,23 +8,21 @@ function createFilter(dateCondition, { siteId, projectId }) {
     return combineConditions([dateCondition, ['siteId = ?', siteId], ['projectId = ?', projectId]]);
 }
 
-/** Returns, by name, each worker who is assigned or has an entry, with totals and entries. */
-export async function listAttendanceTableRows(connection, { period, ...filter }) {
+/** Returns, by name, each worker who is assigned or has an entry, with totals and encoded entries. */
+export function listAttendanceTableRows(connection, { period, ...filter }) {
     const entryFilter = createFilter(['date BETWEEN ? AND ?', period.from, period.to], filter);
     const assignmentFilter = createFilter(
         ['fromDate <= ? AND ifnull(toDate >= ?, true)', period.to, period.from],
         filter,
     );
-    const rows = await connection.execute(
+    return connection.execute(
         `SELECT workers.id AS workerId, workers.name, ${DAY_COUNT} AS dayCount,
             total(round(hours * 100)) / 100 AS hours,
             total(round(overtimeHours * 100)) / 100 AS overtimeHours,
             count(*) FILTER (WHERE status = 'leave') AS leaveCount,
             count(*) FILTER (WHERE status = 'absent') AS absenceCount,
             ifnull(sum(amountMinorUnits), 0) AS wagesMinorUnits,
-            json_group_array(json_object(
-                'date', date, 'siteId', siteId, 'status', status, 'overtimeHours', overtimeHours
-            )) FILTER (WHERE date IS NOT NULL) AS entries
+            group_concat(concat_ws(' ', date, status, nullif(overtimeHours, 0))) AS encodedEntries
         FROM workers LEFT JOIN attendance_entries ON workerId = workers.id AND ${entryFilter.sql}
         GROUP BY workers.id
         HAVING count(date) > 0
@@ -32,7 +30,6 @@ export async function listAttendanceTableRows(connection, { period, ...filter })
         ORDER BY sortKey, workers.id`,
         [...entryFilter.parameters, ...assignmentFilter.parameters],
     );
-    return rows.map((row) => ({ ...row, entries: JSON.parse(row.entries) }));
 }
 
 /** Returns `{ date, dayCount }` for each date that has an entry. */

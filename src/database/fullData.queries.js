@@ -41,7 +41,7 @@ const SOURCES = {
     },
     entries: {
         table: 'attendance_entries',
-        keys: ['date', 'siteId', 'rowid'],
+        keys: ['date', 'siteId', 'status', 'workerId'],
         columns: ALL_NAMES,
         periodCondition: IN_PERIOD,
     },

@@ -16,7 +16,11 @@ export function sumDecimals(values) {
 }
 
 export function sumBy(items, getValue) {
-    return items.reduce((total, item) => total + getValue(item), 0);
+    let total = 0;
+    for (let index = 0; index < items.length; index += 1) {
+        total += getValue(items[index]);
+    }
+    return total;
 }
 
 /** Parses `7,5` or `7.5`. Throws a LedgerError whose code names the cause. */

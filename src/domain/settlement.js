@@ -7,22 +7,24 @@ function sumUpTo(items, lastDate) {
 }
 
 /** Every payment counts, whatever its date, so that a scheduled payment is not paid twice. */
-export function calculateUnpaidAmount({ openingBalance, earnings, advances, payments }, date) {
+function calculateUnpaidAmount({ openingBalance, earnings, advances, payments }, date) {
     const paid = sumBy(payments, (payment) => payment.amountMinorUnits);
     return openingBalance + sumUpTo(earnings, date) - sumUpTo(advances, date) - paid;
 }
 
-/** Like calculatePayable, and negative when the worker owes. */
-export function calculateSignedPayable({ cutoffDate, today, ...account }) {
-    return Math.min(
-        calculateUnpaidAmount(account, cutoffDate),
-        calculateUnpaidAmount(account, today),
-    );
+/** Returns the payable amount with the steps to it. `signedPayable` is negative if the worker owes. */
+export function calculatePayableSteps(account) {
+    const unpaidAtCutoff = calculateUnpaidAmount(account, account.cutoffDate);
+    const signedPayable = Math.min(unpaidAtCutoff, calculateUnpaidAmount(account, account.today));
+    return { unpaidAtCutoff, signedPayable, payable: Math.max(0, signedPayable) };
 }
 
-/** Each list holds `{ date, amountMinorUnits }`, and may be pre-aggregated. */
+/**
+ * `account` is `{ openingBalance, earnings, advances, payments, cutoffDate, today }`. Each list holds
+ * `{ date, amountMinorUnits }`, and may be pre-aggregated.
+ */
 export function calculatePayable(account) {
-    return Math.max(0, calculateSignedPayable(account));
+    return calculatePayableSteps(account).payable;
 }
 
 /** Returns the parts of `period` outside `settlements`, which are sorted by periodFrom. */

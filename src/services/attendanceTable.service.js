@@ -23,7 +23,7 @@ function sumRows(rows) {
 
 /**
  * `filter` is `{ period, siteId, projectId }`, with `period` inside one month. A row holds a
- * worker's totals, `entries` of `{ date, siteId, status, overtimeHours }` and `lockedPeriods`.
+ * worker's totals, `lockedPeriods` and `encodedEntries`, which decodeEntriesByDate reads.
  */
 export function loadAttendanceTable({ database }, filter) {
     const { period } = filter;

@@ -203,7 +203,7 @@ export const operationsArbitrary = fc.array(operationArbitrary, { maxLength: 40,
 export async function applyOperation({ context, services }, crew, { name, args }) {
     async function pickId(tableName) {
         const rows = await context.database.runExclusive((connection) =>
-            connection.execute(`SELECT id FROM ${tableName} ORDER BY rowid`),
+            connection.execute(`SELECT id FROM ${tableName} ORDER BY id`),
         );
         return rows[args.recordIndex % rows.length]?.id ?? 'missing';
     }

@@ -1,7 +1,7 @@
 // One month of the attendance table, from the result of loadAttendanceTable.
+import { decodeEntriesByDate } from '../../domain/attendanceTable';
 import { getMonth, getWeekday, SUNDAY } from '../../domain/dates';
 import { getDayCode, joinDetails } from '../../i18n/labels';
-import { groupBy } from '../../utils/collections';
 import {
     createLabelledRow,
     createTable,
@@ -52,7 +52,7 @@ export function buildAttendanceTable(locale, { period, days, rows, totals }) {
         columns,
         records: rows.map((row) => ({
             ...row,
-            entriesByDate: groupBy(row.entries, (entry) => entry.date),
+            entriesByDate: decodeEntriesByDate(row),
         })),
         totalRows: [createLabelledRow(columns, t('common.total'), { ...totals, ...dayTotals })],
         legend: joinDetails(

@@ -11,11 +11,7 @@ import { listWorkers } from '../../database/workers.repository';
 import { MIN_DATE } from '../../domain/constants';
 import { shiftDate, truncatePeriod } from '../../domain/dates';
 import { sumBy } from '../../domain/numbers';
-import {
-    calculatePayable,
-    calculateSignedPayable,
-    calculateUnpaidAmount,
-} from '../../domain/settlement';
+import { calculatePayableSteps } from '../../domain/settlement';
 import { groupBy } from '../../utils/collections';
 
 function getNet(totals) {
@@ -98,19 +94,17 @@ function createStatement({ account, period, today, totals, closingTotals, laterC
             { date: today, amountMinorUnits: amountAfter },
         ];
     };
-    const payableInput = {
+    const { unpaidAtCutoff, signedPayable, payable } = calculatePayableSteps({
         openingBalance: worker.openingBalanceMinorUnits,
         earnings: splitAtCutoff('earnedMinorUnits'),
         advances: splitAtCutoff('advancesMinorUnits'),
         payments: [{ date: today, amountMinorUnits: allPayments }],
         cutoffDate,
         today,
-    };
+    });
     const closingBalance = worker.openingBalanceMinorUnits + getNet(closingTotals);
     const paymentsAfterPeriod = allPayments - closingTotals.paymentsMinorUnits;
     const scheduledAfterPeriod = sumScheduled(scheduledItems, 'payment', period.to);
-    const unpaidAtCutoff = calculateUnpaidAmount(payableInput, cutoffDate);
-    const signedPayable = calculateSignedPayable(payableInput);
     return {
         worker,
         period,
@@ -123,7 +117,7 @@ function createStatement({ account, period, today, totals, closingTotals, laterC
         laterScheduledMinorUnits: scheduledAfterPeriod,
         laterAdvancesMinorUnits: unpaidAtCutoff - signedPayable,
         signedPayableMinorUnits: signedPayable,
-        payableMinorUnits: calculatePayable(payableInput),
+        payableMinorUnits: payable,
         scheduledPaymentsMinorUnits: sumScheduled(scheduledItems, 'payment'),
     };
 }

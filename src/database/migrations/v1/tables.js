@@ -75,8 +75,9 @@ export const TABLE_STATEMENTS = [
     'CREATE INDEX assignments_by_worker ON assignments (workerId, fromDate)',
     'CREATE INDEX assignments_by_site ON assignments (siteId, toDate)',
 
+    // Rows are stored by worker and date, so that a worker's month is one sequential read.
     `CREATE TABLE attendance_entries (
-        id TEXT PRIMARY KEY,
+        id TEXT NOT NULL UNIQUE,
         workerId TEXT NOT NULL REFERENCES workers (id),
         siteId TEXT NOT NULL REFERENCES sites (id),
         projectId TEXT,
@@ -87,10 +88,10 @@ export const TABLE_STATEMENTS = [
         ${PAY_TERMS_COLUMNS},
         amountMinorUnits INTEGER NOT NULL CHECK (amountMinorUnits >= 0),
         note TEXT,
-        UNIQUE (workerId, date, siteId),
+        PRIMARY KEY (workerId, date, siteId),
         ${PROJECT_CONSTRAINTS}
-    ) STRICT`,
-    'CREATE INDEX attendance_entries_by_date ON attendance_entries (date, siteId)',
+    ) STRICT, WITHOUT ROWID`,
+    'CREATE INDEX attendance_entries_by_date ON attendance_entries (date, siteId, status)',
 
     `CREATE TABLE day_logs (
         id TEXT PRIMARY KEY,

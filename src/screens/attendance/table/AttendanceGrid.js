@@ -1,11 +1,11 @@
 // Workers against days. One horizontal scroll view holds the header, the virtualized rows and the
 // totals. The name and total columns move by the scroll offset on the native thread, so they stay
 // in view without any JavaScript during a scroll.
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { VirtualList } from '../../../components/ds';
 import { useToday } from '../../../context/RuntimeContext';
 import { getWeekday, SUNDAY } from '../../../domain/dates';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -16,7 +16,6 @@ import { DayTotalsRow } from './DayTotalsRow';
 import { calculateGridLayout, CELL_SIZE, ROW_HEIGHT, TOTAL_WIDTH } from './gridLayout';
 import { WorkerMonthRow } from './WorkerMonthRow';
 
-const NO_SCROLL_ANCHORING = { disabled: true };
 const OFFSCREEN_ROW_COUNT = 3;
 
 function getShadeColor({ date, isWeatherStoppage }) {
@@ -92,7 +91,7 @@ export function AttendanceGrid({ table, onOpenDay, onOpenEntry, onOpenWorker }) 
                     ))}
                 </View>
                 <DayHeaderRow columns={columns} pinnedStyles={pinnedStyles} onOpenDay={onOpenDay} />
-                <FlashList
+                <VirtualList
                     nestedScrollEnabled
                     drawDistance={OFFSCREEN_ROW_COUNT * ROW_HEIGHT}
                     data={table.rows}
@@ -107,7 +106,6 @@ export function AttendanceGrid({ table, onOpenDay, onOpenEntry, onOpenWorker }) 
                             onOpenWorker={onOpenWorker}
                         />
                     )}
-                    maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
                     showsVerticalScrollIndicator={false}
                 />
                 <DayTotalsRow

@@ -52,9 +52,8 @@ export function AttendanceTableScreen({ navigation, route }) {
         navigation.navigate('DailyAttendance', { siteId, date });
     }
 
-    function openEntry(workerId, date, entries) {
-        const entrySiteId = entries.length === 1 ? entries[0].siteId : siteId;
-        navigation.navigate('EntryForm', { workerId, date, siteId: entrySiteId, projectId });
+    function openEntry(workerId, date) {
+        navigation.navigate('EntryForm', { workerId, date, siteId, projectId });
     }
 
     function renderTable(table) {
@@ -69,7 +68,7 @@ export function AttendanceTableScreen({ navigation, route }) {
                             navigation.navigate('WorkerProfile', { workerId })
                         }
                     />
-                    <TableLegend table={table} />
+                    <TableLegend table={table} spansSites={!siteId && siteOptions.length > 1} />
                 </>
             );
         }

@@ -1,22 +1,18 @@
-// Explains the day codes, and each other mark that this month's grid holds.
+// Explains the day codes, and each other mark that this month's grid can hold.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, FeatherIcon } from '../../../components/ds';
 import { SPACING, TONES } from '../../../theme/tokens';
 
-function hasTwoEntriesOnOneDate({ entries }) {
-    return new Set(entries.map((entry) => entry.date)).size < entries.length;
-}
-
-export function TableLegend({ table }) {
+export function TableLegend({ table, spansSites }) {
     const { t } = useTranslation();
     const marks = [
         table.rows.some((row) => row.lockedPeriods.length > 0) && {
             label: t('attendance.table.lockedLegend'),
             symbol: <FeatherIcon name="lock" size={12} />,
         },
-        table.rows.some(hasTwoEntriesOnOneDate) && {
+        spansSites && {
             label: t('attendance.table.twoSites'),
             symbol: <View style={styles.twoSites} />,
         },

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { AppText, FeatherIcon } from '../../../components/ds';
+import { decodeEntriesByDate } from '../../../domain/attendanceTable';
 import { isDateInPeriod } from '../../../domain/dates';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { joinDetails } from '../../../i18n/labels';
 import { COLOR_TOKENS, FONT_FAMILIES, SPACING } from '../../../theme/tokens';
-import { groupBy } from '../../../utils/collections';
 import { DayCell } from './DayCell';
 import { GridRow } from './GridRow';
 
@@ -21,7 +21,7 @@ export function WorkerMonthRow({
 }) {
     const { t } = useTranslation();
     const { formatDecimal } = useFormatters();
-    const entriesByDate = groupBy(row.entries, (entry) => entry.date);
+    const entriesByDate = decodeEntriesByDate(row);
     const lockedLabel = t('attendance.locked');
 
     function renderCell({ date, label }) {
@@ -34,7 +34,7 @@ export function WorkerMonthRow({
                 label={joinDetails(row.name, label, content.description, isLocked && lockedLabel)}
                 content={content}
                 isLocked={isLocked}
-                onPress={() => onOpenEntry(row.workerId, date, entries)}
+                onPress={() => onOpenEntry(row.workerId, date)}
             />
         );
     }
