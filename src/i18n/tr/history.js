@@ -19,7 +19,7 @@ export default {
         edited: '{{record}} değiştirildi',
         deleted: '{{record}} silindi',
         recalculated: '{{record}} yeniden hesaplandı',
-        reopened: 'Hesap yeniden açıldı',
+        reopened: '{{record}} yeniden açıldı',
     },
     field: {
         workerId: 'İşçi',
