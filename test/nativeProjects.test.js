@@ -65,6 +65,12 @@ describe('iOS', () => {
         );
     });
 
+    it('defines the scene delegate that Info.plist names', () => {
+        const [className] = listMatches(INFO_PLIST, /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g);
+
+        expect(readFile('ios/Kalfa/AppDelegate.swift')).toContain(`class ${className}:`);
+    });
+
     it.each(['Info.plist', 'en.lproj/InfoPlist.strings', 'tr.lproj/InfoPlist.strings'])(
         'has usage texts only for Face ID and location in %s',
         (fileName) => {
