@@ -1,5 +1,6 @@
 // A modal sheet. Render it while it is open. It draws in Paper's portal, outside the navigator,
-// so its children get `navigation` through props.
+// so its children get `navigation` through props. The portal passes props on one commit late, which
+// resets a native input's text and caret: keep an input's state in a child of the sheet.
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
@@ -97,14 +98,17 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     shrink: { flexShrink: 1 },
     wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: SPACING.xl },
+    // On iOS, Paper splits these two styles between an outer and an inner view. `flex` and
+    // `flexShrink` reach only the outer one, so `height` and `maxHeight` size the inner one.
     sheet: {
         backgroundColor: COLOR_TOKENS.surface,
         borderTopLeftRadius: RADII.sheet,
         borderTopRightRadius: RADII.sheet,
         flexShrink: 1,
         justifyContent: 'flex-start',
+        maxHeight: '100%',
     },
-    tall: { flex: 1 },
+    tall: { height: '100%' },
     header: {
         flexDirection: 'row',
         paddingLeft: SPACING.lg,
