@@ -16,7 +16,12 @@ export function FieldFrame({ label, isOptional, hint, errorMessage, children }) 
             </AppText>
             {children}
             {errorMessage ? (
-                <AppText role="alert" aria-live="polite" variant="secondary" tone="danger">
+                <AppText
+                    role="alert"
+                    accessibilityLiveRegion="polite"
+                    variant="secondary"
+                    tone="danger"
+                >
                     {errorMessage}
                 </AppText>
             ) : null}

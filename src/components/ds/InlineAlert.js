@@ -19,6 +19,8 @@ export function InlineAlert({ tone = 'warning', icon, title, message, action }) 
         <View
             role="alert"
             aria-live="polite"
+            // Flattened, the live region would have no native children.
+            collapsable={false}
             style={[styles.alert, { backgroundColor: tint, borderColor: outline }]}
         >
             <FeatherIcon name={icon ?? DEFAULT_ICONS[tone] ?? 'info'} color={text} />

@@ -26,6 +26,7 @@ export function PickerBox({ label, options, value, onChange }) {
         <Picker
             aria-label={label}
             accessibilityLabel={label}
+            itemStyle={styles.wheelItem}
             mode="dropdown"
             selectedValue={value}
             style={isWheel ? null : styles.dropdown}
@@ -37,7 +38,7 @@ export function PickerBox({ label, options, value, onChange }) {
                     label={option.label}
                     value={option.value}
                     color={COLOR_TOKENS.text}
-                    fontFamily={FONT_FAMILIES.regular}
+                    style={INPUT_TEXT_STYLE}
                 />
             ))}
         </Picker>
@@ -82,4 +83,5 @@ const styles = StyleSheet.create({
         height: ANDROID_PICKER_HEIGHT,
         paddingLeft: SPACING.sm,
     },
+    wheelItem: { fontFamily: FONT_FAMILIES.regular },
 });

@@ -1,5 +1,6 @@
 // Draws the toasts of utils/toasts.js. Taps pass through them. The app mounts one.
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -7,10 +8,18 @@ import { COLOR_TOKENS, RADII, SPACING, TONES } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { FeatherIcon } from './FeatherIcon';
 
-function renderToast({ type, text1, text2, isVisible }) {
+function ToastMessage({ type, text1, text2, isVisible }) {
     const isError = type === 'error';
+
+    // iOS has no live regions.
+    useEffect(() => {
+        if (isVisible) {
+            AccessibilityInfo.announceForAccessibility(text2 ? `${text1}. ${text2}` : text1);
+        }
+    }, [isVisible, text1, text2]);
+
     return (
-        <View aria-hidden={!isVisible} aria-live="polite" style={styles.toast}>
+        <View aria-hidden={!isVisible} style={styles.toast}>
             <FeatherIcon
                 name={isError ? 'alert-circle' : 'check-circle'}
                 size={20}
@@ -30,6 +39,7 @@ function renderToast({ type, text1, text2, isVisible }) {
     );
 }
 
+const renderToast = (props) => <ToastMessage {...props} />;
 const TOAST_RENDERERS = { success: renderToast, error: renderToast };
 
 export function ToastHost() {
