@@ -97,7 +97,10 @@ export const notifier = {
 
     listDisplayedIds: async () => (await notifee.getDisplayedNotifications()).map(({ id }) => id),
 
-    /** Resolves the id of the notification whose tap launched the app, or null. */
+    /**
+     * Resolves the id of the notification whose tap launched the app, or null. With scenes, iOS
+     * gives Notifee no launch options, and that tap arrives only through `subscribe`.
+     */
     getLaunchNotificationId: async () =>
         (await notifee.getInitialNotification())?.notification.id ?? null,
 
