@@ -1,4 +1,4 @@
-// Stands in for SQLCipher's passphrase-protected files, which the web build lacks. The backup is
+// Emulates SQLCipher's passphrase-protected files, which the web build lacks. The backup is
 // attached in memory, and kept in `fileStore` as unencrypted JSON. A phone cannot read it.
 import { PAGE_BYTE_COUNT } from '../../src/database/backupFile';
 

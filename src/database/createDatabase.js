@@ -1,4 +1,4 @@
-// The one gate to SQLite. A driver is `{ execute(sql, parameters) → rows, close() }`.
+// The only access to SQLite. A driver is `{ execute(sql, parameters) → rows, close() }`.
 //
 // One mutex covers reads too: on a shared connection, a plain read would see another caller's
 // uncommitted rows. Callbacks must use their `connection`; calling `database` again deadlocks.

@@ -141,19 +141,6 @@ export function getCashTotals(connection, period) {
     );
 }
 
-export function listMonthlyCashTotals(connection, period) {
-    const source = selectPeriodRows({
-        prefix: 'cash',
-        keys: ['month'],
-        columns: CASH_COLUMNS,
-        period,
-    });
-    return connection.execute(
-        `SELECT month, ${selectSums(CASH_COLUMNS)} FROM ${source.sql} GROUP BY month ORDER BY month`,
-        source.parameters,
-    );
-}
-
 /**
  * Returns the earnings, advances and payments of each `{ workerId, from, to }`, in order. It
  * reads the records, because the periods differ from worker to worker.

@@ -6,7 +6,7 @@ import { runTransaction } from './createDatabase';
  * Returns `{ name, columns, hasGeneratedColumns }` for each table of the main database, in creation
  * order. `columns` omits the generated ones.
  */
-export async function listTables(connection) {
+async function listTables(connection) {
     const rows = await connection.execute(
         `SELECT object.name AS tableName, field.name, field.hidden
         FROM main.sqlite_schema AS object, pragma_table_xinfo(object.name, 'main') AS field

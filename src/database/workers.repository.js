@@ -59,6 +59,7 @@ export async function hasWorkerRecords(connection, workerId) {
             OR EXISTS (SELECT 1 FROM adjustments WHERE workerId = workers.id)
             OR EXISTS (SELECT 1 FROM cash_transactions WHERE workerId = workers.id)
             OR EXISTS (SELECT 1 FROM settlements WHERE workerId = workers.id)
+            OR EXISTS (SELECT 1 FROM history_events WHERE previousWorkerId = workers.id)
             OR EXISTS (SELECT 1 FROM history_events WHERE workerId = workers.id
                 AND +recordType IN ('entry', 'adjustment', 'cashTransaction')) AS hasRecords
         FROM workers WHERE id = ?`,

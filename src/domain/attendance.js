@@ -18,7 +18,7 @@ export function getDefaultHours(status, standardHours) {
     return toHundredths(standardHours * DAY_COUNTS[status]) / 100;
 }
 
-export function getTotalHours(entries) {
+function getTotalHours(entries) {
     return sumDecimals(entries.flatMap((entry) => [entry.hours, entry.overtimeHours]));
 }
 

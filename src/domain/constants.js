@@ -23,6 +23,9 @@ export const OPENING_CASH_CATEGORY = '@openingCash';
 export const DEFAULT_STANDARD_HOURS = 8;
 export const DEFAULT_OVERTIME_MULTIPLIER = 1.5;
 
+/** The rows that a long list loads at a time. */
+export const PAGE_ROW_COUNT = 50;
+
 export const MAX_AMOUNT_MINOR_UNITS = 99_999_999_999;
 export const MAX_RATE_MINOR_UNITS = 999_999_999;
 export const MAX_HOURS_PER_DAY = 24;

@@ -1,5 +1,5 @@
 // Reads a crew list pasted from a chat or a spreadsheet: one worker a line, with an optional rate.
-import { MAX_IMPORTED_WORKER_COUNT, MAX_NOTE_LENGTH } from './constants';
+import { MAX_IMPORTED_WORKER_COUNT, MAX_NOTE_LENGTH, PAY_BASES } from './constants';
 import { readColumns, readFields } from './crewListFields';
 import { isHeading, isTitle, parseHeader } from './crewListHeadings';
 import { parseRate } from './crewListRates';
@@ -44,8 +44,8 @@ function parseWorker(text, { header, leadingNumbers, settings }) {
     const { rateText, rateUnit, ...textFields } = cells
         ? readColumns(cells, header)
         : readFields(removeListMarker(text, leadingNumbers));
-    if (rateUnit === 'monthly') {
-        throw new LedgerError('LINE_MONTHLY_RATE', `text "${text}" gives a monthly rate`);
+    if (rateUnit && !PAY_BASES.includes(rateUnit)) {
+        throw new LedgerError('LINE_NOT_A_RATE', `text "${text}" gives a ${rateUnit} amount`);
     }
     return {
         ...validateInput(textFieldsSchema, textFields),

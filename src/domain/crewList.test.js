@@ -135,7 +135,10 @@ describe('one line', () => {
         ['Ali 1234567', 'LINE_PHONE_OR_RATE'],
         ['Ali 0532', 'LINE_PHONE_OR_RATE'],
         ['Ali $100', 'LINE_OTHER_CURRENCY'],
-        ['Ali aylık 30000', 'LINE_MONTHLY_RATE'],
+        ['Ali aylık 30000', 'LINE_NOT_A_RATE'],
+        ['Ali haftalık 9000', 'LINE_NOT_A_RATE'],
+        ['Ali avans 500', 'LINE_NOT_A_RATE'],
+        ['Ali 2', 'LINE_NAME_OR_RATE'],
         ['1000', 'NAME_REQUIRED'],
         [`${'a'.repeat(81)} 1000`, 'TEXT_TOO_LONG'],
     ])('refuses %j with %s', (text, errorCode) => {

@@ -42,10 +42,12 @@ const UNIT_PATTERNS = {
         'g[uü]nl[uü]k(?: [uü]cret)?|yevm[iİı]ye(?:s[iİı])?|daily(?: rate)?',
         'g[uü]n|day',
     ),
+    weekly: createUnitPattern('haftal[iı]k|weekly', 'hafta|week'),
+    balance: createUnitPattern('avans[iı]?|alaca[kğ][iı]?|bor[cç]u?|advance|owes', 'advance'),
     monthly: createUnitPattern('ayl[iı]k|maa[sş]|monthly', 'ay|month'),
 };
 
-/** Returns `hourly`, `daily` or `monthly` if `text` names the rate's unit, or null. */
+/** Returns the key of UNIT_PATTERNS that `text` names, or null. */
 export function findRateUnit(text) {
     return Object.keys(UNIT_PATTERNS).find((unit) => text.search(UNIT_PATTERNS[unit]) >= 0) ?? null;
 }
@@ -71,6 +73,9 @@ export function parseRate(text, { locale, currency }) {
     }
     if (/^(0\d|\d{7,}$)/.test(text)) {
         throw new LedgerError('LINE_PHONE_OR_RATE', `text "${text}" may be part of a phone number`);
+    }
+    if (/^\d$/.test(text) && minorUnits > 0) {
+        throw new LedgerError('LINE_NAME_OR_RATE', `text "${text}" may be part of the name`);
     }
     return validateInput(rateSchema, minorUnits);
 }

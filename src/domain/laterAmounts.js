@@ -7,5 +7,6 @@ export function listLaterAmounts(statement) {
         { id: 'laterAdvances', minorUnits: -statement.laterAdvancesMinorUnits },
         { id: 'laterPayments', minorUnits: -statement.laterPaymentsMinorUnits },
         { id: 'laterScheduled', minorUnits: -statement.laterScheduledMinorUnits },
+        { id: 'laterEarnings', minorUnits: statement.laterEarningsMinorUnits },
     ].filter(({ minorUnits }) => minorUnits !== 0);
 }

@@ -3,7 +3,7 @@
 import { getLastOccurrence, getNextOccurrences, toRecurrence } from './recurrence';
 
 /** Android holds at most 50 pending triggers, and iOS 64. */
-export const MAX_TRIGGER_COUNT = 48;
+const MAX_TRIGGER_COUNT = 48;
 /** Each has a trigger for its next occurrence, which leaves 8 for later and overdue ones. */
 export const MAX_ACTIVE_REMINDER_COUNT = 40;
 

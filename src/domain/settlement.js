@@ -12,11 +12,20 @@ function calculateUnpaidAmount({ openingBalance, earnings, advances, payments },
     return openingBalance + sumUpTo(earnings, date) - sumUpTo(advances, date) - paid;
 }
 
-/** Returns the payable amount with the steps to it. `signedPayable` is negative if the worker owes. */
+/** Returns the payable amount with the steps to it. `lowestUnpaid` may be negative. */
 export function calculatePayableSteps(account) {
     const unpaidAtCutoff = calculateUnpaidAmount(account, account.cutoffDate);
-    const signedPayable = Math.min(unpaidAtCutoff, calculateUnpaidAmount(account, account.today));
-    return { unpaidAtCutoff, signedPayable, payable: Math.max(0, signedPayable) };
+    const lowestUnpaid = Math.min(unpaidAtCutoff, calculateUnpaidAmount(account, account.today));
+    return { unpaidAtCutoff, lowestUnpaid, payable: Math.max(0, lowestUnpaid) };
+}
+
+/**
+ * Returns the part of a negative `lowestUnpaid` that the worker really owes, at the period's end or
+ * today. The rest is a payment for later work: 3,000 paid in April is no debt for March if April
+ * has earned it. Neither balance counts scheduled payments.
+ */
+export function calculateDebt({ lowestUnpaid, closingBalance, currentBalance }) {
+    return Math.max(0, Math.min(-lowestUnpaid, Math.max(-closingBalance, -currentBalance)));
 }
 
 /**
@@ -54,5 +63,13 @@ export function getSettlementFigures({ earnedMinorUnits, advancesMinorUnits, pay
         advancesMinorUnits,
         paymentsMinorUnits,
         netMinorUnits: earnedMinorUnits - advancesMinorUnits - paymentsMinorUnits,
+    };
+}
+
+/** Sums the positive and the negative `balanceMinorUnits` of `accounts` apart. */
+export function sumBalances(accounts) {
+    return {
+        owedToWorkersMinorUnits: sumBy(accounts, (item) => Math.max(0, item.balanceMinorUnits)),
+        owedByWorkersMinorUnits: sumBy(accounts, (item) => Math.max(0, -item.balanceMinorUnits)),
     };
 }

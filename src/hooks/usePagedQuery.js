@@ -1,10 +1,9 @@
 // useAsyncQuery for a list that loads page by page.
 import { useRef, useState } from 'react';
 
+import { PAGE_ROW_COUNT } from '../domain/constants';
 import { useAsyncAction } from './useAsyncAction';
 import { useAsyncQuery } from './useAsyncQuery';
-
-const PAGE_ROW_COUNT = 50;
 
 /**
  * Calls `loadPage(filter, { cursor, limit })`, where `cursor` is the last loaded row. Returns the

@@ -5,6 +5,7 @@ import { EMPTY_SITE_TOTALS, getCashTotals, listSiteTotals } from '../database/su
 import { MIN_DATE } from '../domain/constants';
 import { getToday, listMonths, truncatePeriod } from '../domain/dates';
 import { sumBy } from '../domain/numbers';
+import { sumBalances } from '../domain/settlement';
 import { indexBy } from '../utils/collections';
 import { listWorkerBalances } from './shared/workerAccounts';
 
@@ -52,13 +53,10 @@ function listMonthFigures(monthRows, period) {
 async function getPosition(connection, today) {
     const cash = await getCashTotals(connection, { from: MIN_DATE, to: today });
     const balances = await listWorkerBalances(connection, { today });
-    const owedToWorkers = sumBy(balances, (item) => Math.max(0, item.balanceMinorUnits));
-    const owedByWorkers = sumBy(balances, (item) => Math.max(0, -item.balanceMinorUnits));
     return {
         cashBalanceMinorUnits: cash.balanceMinorUnits,
-        owedToWorkersMinorUnits: owedToWorkers,
-        owedByWorkersMinorUnits: owedByWorkers,
-        netMinorUnits: cash.balanceMinorUnits - owedToWorkers + owedByWorkers,
+        ...sumBalances(balances),
+        netMinorUnits: cash.balanceMinorUnits - sumBy(balances, (item) => item.balanceMinorUnits),
     };
 }
 

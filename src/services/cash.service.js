@@ -3,7 +3,7 @@ import { getCashBookTotals, listCashBookRows } from '../database/cashBook.querie
 import * as cashRepository from '../database/cashTransactions.repository';
 import { getSettlement } from '../database/settlements.repository';
 import { getCashTotals } from '../database/summaries.repository';
-import { MIN_DATE } from '../domain/constants';
+import { MIN_DATE, PAGE_ROW_COUNT } from '../domain/constants';
 import { getToday, truncatePeriod } from '../domain/dates';
 import { assertWarningAccepted, LedgerError } from '../domain/errors';
 import { cashTransactionSchema } from '../domain/schemas/cash';
@@ -14,8 +14,6 @@ import { recordChanges } from './shared/historyEvents';
 import { assertDateUnlocked, findDateLock } from './shared/periodLock';
 import { assertOverpaymentsAccepted, refreshSettlements } from './shared/settlementWrites';
 import { getWorkerStatement } from './shared/workerAccounts';
-
-const PAGE_ROW_COUNT = 50;
 
 /**
  * Returns the ledger's `balance` (with cash and bank subtotals) and the filter's `totals` in and
@@ -141,9 +139,12 @@ export function updateCashTransaction(
         await assertWorkerCashUnlocked(connection, oldRecord);
         await assertWorkerCashUnlocked(connection, newRecord);
         if (values.type === 'payment') {
-            const paidBefore =
+            const oldAmountMinorUnits =
                 oldRecord.workerId === values.workerId ? oldRecord.amountMinorUnits : 0;
-            const increase = { ...values, amountMinorUnits: values.amountMinorUnits - paidBefore };
+            const increase = {
+                ...values,
+                amountMinorUnits: values.amountMinorUnits - oldAmountMinorUnits,
+            };
             await assertPaymentAccepted(connection, clock, increase, writeOptions);
         }
         await cashRepository.updateCashTransactionRow(connection, cashTransactionId, newRecord);
@@ -151,10 +152,11 @@ export function updateCashTransaction(
             { recordType: 'cashTransaction', oldRecord, newRecord },
         ]);
         // Any other edit leaves a reopened settlement open for the next correction.
-        const paysMore =
+        const raisesPaidAmount =
             values.settlementId !== oldRecord.settlementId ||
-            values.amountMinorUnits > oldRecord.amountMinorUnits;
-        if (paysMore) {
+            values.amountMinorUnits > oldRecord.amountMinorUnits ||
+            oldRecord.date > getToday(clock);
+        if (raisesPaidAmount) {
             await closeSettlementIfPaid(connection, clock, settlement);
         }
     });

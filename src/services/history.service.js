@@ -1,8 +1,7 @@
 // The record of edits, deletions, recalculations and reopenings.
 import { listHistoryEvents as listEvents } from '../database/history.repository';
 import { getNamesById } from '../database/names.queries';
-
-const PAGE_ROW_COUNT = 50;
+import { PAGE_ROW_COUNT } from '../domain/constants';
 
 /**
  * `filter` is `{ workerId, recordType }`; `page.cursor` is the previous page's last event. Each

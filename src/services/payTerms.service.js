@@ -14,6 +14,37 @@ import { hasChanges } from '../utils/collections';
 import { recordChanges } from './shared/historyEvents';
 import { assertPeriodUnlocked } from './shared/periodLock';
 
+function assertLaterTermsReplaceable(payTermsHistory, payTerms, writeOptions) {
+    const laterTerms = payTermsHistory.find(
+        (terms) =>
+            terms.effectiveFrom > payTerms.effectiveFrom &&
+            hasChanges(terms, pickPayTerms(payTerms)),
+    );
+    if (laterTerms) {
+        const { workerId, effectiveFrom, rateMinorUnits } = laterTerms;
+        assertWarningAccepted(
+            writeOptions,
+            'LATER_PAY_TERMS_REPLACED',
+            `workerId=${workerId} has pay terms from ${effectiveFrom}`,
+            { date: effectiveFrom, rateMinorUnits },
+        );
+    }
+}
+
+/** Makes today's terms start at `date`. Terms that start after today stay. */
+async function backdateCurrentTerms(connection, clock, { payTermsHistory, date }, writeOptions) {
+    const today = getToday(clock);
+    const pastTerms = payTermsHistory.filter((terms) => terms.effectiveFrom <= today);
+    const currentTerms = pastTerms.at(-1);
+    const payTerms = {
+        ...currentTerms,
+        effectiveFrom: getEarlierDate(date, currentTerms.effectiveFrom),
+    };
+    assertLaterTermsReplaceable(pastTerms, payTerms, writeOptions);
+    await storePayTerms(connection, clock, pastTerms, payTerms);
+    await insertPayTerms(connection, payTermsHistory.slice(pastTerms.length));
+}
+
 async function storePayTerms(connection, clock, payTermsHistory, payTerms) {
     await replacePayTermsFrom(connection, payTerms);
     const replacedTerms = [
@@ -39,22 +70,10 @@ export function updatePayTerms({ database, clock }, workerId, changes, writeOpti
             effectiveFrom: today,
             ...changes,
         });
-        const laterTerms = payTermsHistory.find(
-            (terms) =>
-                terms.effectiveFrom > values.effectiveFrom &&
-                hasChanges(terms, pickPayTerms(values)),
-        );
-        if (laterTerms) {
-            assertWarningAccepted(
-                writeOptions,
-                'LATER_PAY_TERMS_REPLACED',
-                `workerId=${workerId} has pay terms from ${laterTerms.effectiveFrom}`,
-                { date: laterTerms.effectiveFrom, rateMinorUnits: laterTerms.rateMinorUnits },
-            );
-        }
+        assertLaterTermsReplaceable(payTermsHistory, values, writeOptions);
         const hasEntries = (await getEntryDateRange(connection, workerId, MIN_DATE)) !== null;
-        // A raise announced for a later date must not price the days before it.
-        const replacesAllTerms = !hasEntries && values.effectiveFrom <= today;
+        // A date that the user chose is a raise, which must not price the days before it.
+        const replacesAllTerms = !hasEntries && values.effectiveFrom === today;
         const effectiveFrom = replacesAllTerms ? MIN_DATE : values.effectiveFrom;
         await storePayTerms(connection, clock, payTermsHistory, {
             ...values,
@@ -101,23 +120,25 @@ export function previewRecalculation({ database, clock }, request) {
  * Reprices each entry at the terms in effect on its date. `appliesCurrentTerms` first makes
  * today's terms apply from the period's start.
  */
-export async function recalculatePeriod({ database, clock }, request) {
+export async function recalculatePeriod({ database, clock }, request, writeOptions) {
     const { workerId, appliesCurrentTerms } = request;
     const period = validateInput(periodSchema, request.period);
     return database.runInTransaction(async (connection) => {
         const today = getToday(clock);
         await assertPeriodUnlocked(connection, [workerId], period);
         const plan = await planRecalculation(connection, today, request);
-        const { currentTerms, oldWagesMinorUnits, newWagesMinorUnits } = plan.summary;
+        const { oldWagesMinorUnits, newWagesMinorUnits } = plan.summary;
         const worker = await getWorker(connection, workerId);
         plan.changedEntries.forEach((entry) => assertEntryValid(entry, [], worker.name));
 
         if (appliesCurrentTerms) {
-            const effectiveFrom = getEarlierDate(period.from, currentTerms.effectiveFrom);
-            const isFuture = (terms) => terms.effectiveFrom > today;
-            const pastTerms = plan.payTermsHistory.filter((terms) => !isFuture(terms));
-            await storePayTerms(connection, clock, pastTerms, { ...currentTerms, effectiveFrom });
-            await insertPayTerms(connection, plan.payTermsHistory.filter(isFuture));
+            const { payTermsHistory } = plan;
+            await backdateCurrentTerms(
+                connection,
+                clock,
+                { payTermsHistory, date: period.from },
+                writeOptions,
+            );
         }
         await upsertEntries(connection, plan.changedEntries);
         const record = { workerId, periodFrom: period.from, periodTo: period.to };

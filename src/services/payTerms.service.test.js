@@ -61,6 +61,18 @@ describe('a change of pay terms', () => {
         expect(await listMarchAmounts(services, worker)).toEqual([120_000]);
     });
 
+    it('keeps to a chosen date for a worker with no entries', async () => {
+        const { services, worker } = await createLedgerWithWorker();
+
+        await services.payTerms.updatePayTerms(worker.id, {
+            rateMinorUnits: 120_000,
+            effectiveFrom: '2027-04-01',
+        });
+
+        await saveEntry(services, worker, '2027-03-31');
+        expect(await listMarchAmounts(services, worker)).toEqual([100_000]);
+    });
+
     it('warns before it replaces later terms', async () => {
         const { services, worker } = await createLedgerWithRaise('2027-04-01');
 
@@ -94,6 +106,17 @@ describe('recalculating a period', () => {
         await services.payTerms.recalculatePeriod({ workerId: worker.id, period: MARCH });
 
         expect(await listMarchAmounts(services, worker)).toEqual([100_000, 120_000]);
+    });
+
+    it('warns before the current terms replace an earlier raise', async () => {
+        const { services, worker } = await createLedgerWithRaise('2027-03-20');
+        await services.payTerms.updatePayTerms(worker.id, { rateMinorUnits: 150_000 });
+        const request = { workerId: worker.id, period: MARCH, appliesCurrentTerms: true };
+
+        await expect(services.payTerms.recalculatePeriod(request)).rejects.toMatchObject({
+            code: 'LATER_PAY_TERMS_REPLACED',
+            parameters: { date: '2027-03-20' },
+        });
     });
 
     it('previews the old and new totals', async () => {

@@ -120,11 +120,12 @@ export async function restoreBackup(context, { stagedLedger }, { isLedgerLocked 
 
 /** Applies the settings and schedules the reminders of a committed restore, if any is pending. */
 export async function finishRestore(context) {
-    const { biometrics, database } = context;
+    const { biometrics, database, settingsStore } = context;
     const settings = await database.runExclusive(getPendingSettings);
     if (settings) {
-        // On a phone with no passcode, the lock would have nothing to unlock it.
-        const lockEnabled = settings.lockEnabled && (await biometrics.hasCredential());
+        // A restore never removes the phone's lock, and adds none that no passcode could open.
+        const needsLock = settings.lockEnabled || settingsStore.getState().settings.lockEnabled;
+        const lockEnabled = needsLock && (await biometrics.hasCredential());
         await updateSettings(context, { ...settings, lockEnabled });
         await database.runInTransaction(deletePendingSettings);
         await syncNotifications(context);

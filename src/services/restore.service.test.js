@@ -315,6 +315,15 @@ describe('finishRestore', () => {
         expect(getSettings(target).lockEnabled).toBe(false);
     });
 
+    it("keeps the phone's app lock when the backup has none", async () => {
+        const target = await createLedger();
+        await target.services.settings.updateSettings({ lockEnabled: true });
+
+        await restoreFile(target, (await createBackedUpLedger()).backupPath);
+
+        expect(getSettings(target).lockEnabled).toBe(true);
+    });
+
     it('applies the settings only once', async () => {
         const target = await createLedger();
         await restoreFile(target, (await createBackedUpLedger({ currency: 'EUR' })).backupPath);

@@ -141,6 +141,49 @@ describe('an advance above the earnings', () => {
     });
 });
 
+describe('a debt', () => {
+    async function getMarchResult(ledger) {
+        return (await loadEarnings(ledger, MARCH)).signedPayableMinorUnits;
+    }
+
+    it('is stated for an advance above the earnings, also once later work covers it', async () => {
+        const ledger = await createMarchLedger(3, 500_000);
+
+        await workInApril(ledger, 6);
+
+        expect(await getMarchResult(ledger)).toBe(-200_000);
+    });
+
+    it('is not stated for a later payment that later work has earned', async () => {
+        const ledger = await createMarchLedger(3);
+        await settlePeriod(ledger, ledger.worker, MARCH);
+        await workInApril(ledger, 5);
+
+        await addCash(ledger.services, 'payment', 300_000, { workerId: ledger.worker.id });
+
+        expect(await getMarchResult(ledger)).toBe(0);
+    });
+
+    it('is not stated for a payment that is only scheduled', async () => {
+        const ledger = await createMarchLedger(3);
+        const values = { workerId: ledger.worker.id, date: '2027-04-30' };
+
+        await addCash(ledger.services, 'payment', 900_000, values, acceptWarnings('OVERPAYMENT'));
+
+        expect(await getMarchResult(ledger)).toBe(0);
+    });
+});
+
+it('closes a settlement when its scheduled payment is made early', async () => {
+    const ledger = await createMarchLedger(3);
+    await settlePeriod(ledger, ledger.worker, MARCH, { paymentDate: '2027-04-30' });
+    const [payment] = (await loadEarnings(ledger, MARCH)).cashTransactions;
+
+    await ledger.services.cash.updateCashTransaction(payment.id, { date: '2027-04-05' });
+
+    expect(await listStatuses(ledger)).toEqual(['paid']);
+});
+
 describe('recording', () => {
     it('refuses an overlapping period and names the existing one', async () => {
         const ledger = await createMarchLedger(3);

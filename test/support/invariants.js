@@ -46,7 +46,7 @@ export function listEarnings(tables) {
     ];
 }
 
-export function sumAmounts(rows) {
+function sumAmounts(rows) {
     return sumBy(rows, (row) => row.amountMinorUnits);
 }
 

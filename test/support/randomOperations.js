@@ -149,7 +149,10 @@ const OPERATIONS = {
             ACCEPT_ALL_WARNINGS,
         ),
     recalculatePeriod: (services, { workerId, period, flag }) =>
-        services.payTerms.recalculatePeriod({ workerId, period, appliesCurrentTerms: flag }),
+        services.payTerms.recalculatePeriod(
+            { workerId, period, appliesCurrentTerms: flag },
+            ACCEPT_ALL_WARNINGS,
+        ),
     async recordSettlement(services, args) {
         const { workerId, period, date } = args;
         const { payableMinorUnits } = await services.settlements.loadEarnings(workerId, period);

@@ -13,7 +13,7 @@ export async function readWorkbook(filePath) {
  * Returns `{ heading, headers, rows, totals }` of a sheet, whose blocks are separated by empty
  * rows. `rows` and `totals` hold objects with the headers as keys.
  */
-export function readTable(sheet) {
+function readTable(sheet) {
     const blocks = [[]];
     sheet.eachRow({ includeEmpty: true }, (row) => {
         if (row.hasValues) {

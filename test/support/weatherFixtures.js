@@ -1,7 +1,7 @@
 // Ledgers whose site has coordinates, and a request that the test completes.
 import { createLedgerWithWorker } from './createLedger';
 
-export const SITE_LOCATION = { latitude: 40.99, longitude: 29.12 };
+const SITE_LOCATION = { latitude: 40.99, longitude: 29.12 };
 
 export async function createLedgerWithLocation() {
     const ledger = await createLedgerWithWorker();

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 
 /** Returns the number, null for blank text, or `{ text, errorCode }`, which the schemas report. */
-export function parseNumberText(text, parse) {
+function parseNumberText(text, parse) {
     if (text.trim() === '') {
         return null;
     }

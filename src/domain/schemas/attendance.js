@@ -11,7 +11,7 @@ import {
     optionalIdSchema,
 } from './fields';
 
-export const entrySchema = z.object({
+const entrySchema = z.object({
     workerId: idSchema,
     status: createEnumSchema(ATTENDANCE_STATUSES),
     hours: createDecimalSchema(0, MAX_HOURS_PER_DAY, 'HOURS_OUT_OF_RANGE').optional(),
@@ -24,7 +24,7 @@ export const entrySchema = z.object({
     halvesOtherEntries: z.boolean().default(false),
 });
 
-export const dayLogSchema = z.object({ isWeatherStoppage: z.boolean(), note: noteSchema });
+const dayLogSchema = z.object({ isWeatherStoppage: z.boolean(), note: noteSchema });
 
 export const dailyAttendanceSchema = z.object({
     siteId: idSchema,

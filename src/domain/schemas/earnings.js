@@ -27,7 +27,7 @@ export const adjustmentSchema = z.object({
     projectId: optionalIdSchema,
 });
 
-export const workerPaymentSchema = z.object({
+const workerPaymentSchema = z.object({
     workerId: idSchema,
     /** Zero settles without a payment. */
     amountMinorUnits: amountOrZeroSchema,

@@ -39,7 +39,7 @@ export function createEnumSchema(values) {
 }
 
 /** Missing and blank text both become null. */
-export function createOptionalTextSchema(maxLength, tooLongCode) {
+function createOptionalTextSchema(maxLength, tooLongCode) {
     return z
         .string()
         .trim()

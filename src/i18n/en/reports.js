@@ -108,6 +108,8 @@ export default {
         earlierItems_other: '{{count}} earlier records',
         owedToWorker: 'Due to the worker: {{amount, money}}',
         owedByWorker: 'The worker owes: {{amount, money}}',
+        paymentScheduled:
+            'A payment of {{amount, money}} is scheduled. Nothing else remains to pay.',
         nothingOwed: 'Nothing remains to pay.',
     },
     notes: {

@@ -162,6 +162,9 @@ export default {
         LINE_NUMBER_BEFORE_NAME: 'A row number or a rate? Put the name first, then the rate.',
         LINE_PHONE_OR_RATE: 'The number looks like part of a phone number, not a rate.',
         LINE_OTHER_CURRENCY: 'The rate is in another currency than your ledger.',
-        LINE_MONTHLY_RATE: 'This is a monthly wage. Give a daily or an hourly rate.',
+        LINE_NOT_A_RATE:
+            'This is a monthly or weekly wage, an advance or a debt. Give a daily or an hourly rate.',
+        LINE_NAME_OR_RATE:
+            'Is the digit part of the name, or the rate? Use a nickname, or write the rate with decimals.',
     },
 };

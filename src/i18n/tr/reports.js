@@ -108,6 +108,7 @@ export default {
         earlierItems_other: 'önceki {{count}} kayıt',
         owedToWorker: 'İşçinin kalan alacağı: {{amount, money}}',
         owedByWorker: 'İşçinin borcu: {{amount, money}}',
+        paymentScheduled: '{{amount, money}} ödeme planlandı. Başka ödenecek tutar yok.',
         nothingOwed: 'Ödenecek tutar kalmadı.',
     },
     notes: {

@@ -166,6 +166,9 @@ export default {
         LINE_NUMBER_BEFORE_NAME: 'Sıra numarası mı, ücret mi? Önce ismi, sonra ücreti yazın.',
         LINE_PHONE_OR_RATE: 'Bu sayı ücrete değil, telefon numarasına benziyor.',
         LINE_OTHER_CURRENCY: 'Ücret, defterinizden farklı bir para biriminde.',
-        LINE_MONTHLY_RATE: 'Bu aylık maaş. Yevmiye ya da saatlik ücret yazın.',
+        LINE_NOT_A_RATE:
+            'Bu aylık ya da haftalık ücret, avans veya borç. Yevmiye ya da saatlik ücret yazın.',
+        LINE_NAME_OR_RATE:
+            'Rakam adın parçası mı, ücret mi? Lakap kullanın ya da ücreti kuruşuyla yazın.',
     },
 };

@@ -41,9 +41,15 @@ export function listLaterLines({ t }, statement) {
 }
 
 /** Says in words who owes whom, since a sign alone is easy to misread. */
-export function describeBalance({ t, currency }, { signedPayableMinorUnits }) {
+export function describeBalance({ t, currency }, statement) {
+    const { signedPayableMinorUnits, scheduledPaymentsMinorUnits, isPaidInFull } = statement;
     if (signedPayableMinorUnits === 0) {
-        return t('reports.statement.nothingOwed');
+        return isPaidInFull
+            ? t('reports.statement.nothingOwed')
+            : t('reports.statement.paymentScheduled', {
+                  amount: scheduledPaymentsMinorUnits,
+                  currency,
+              });
     }
     const key = signedPayableMinorUnits > 0 ? 'owedToWorker' : 'owedByWorker';
     return t(`reports.statement.${key}`, { amount: Math.abs(signedPayableMinorUnits), currency });

@@ -24,13 +24,13 @@ export function useAppLock() {
     const [isLocked, setIsLocked] = useState(lockEnabled);
     const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!lockEnabled);
     const [error, setError] = useState(null);
-    const isPromptOwed = useRef(lockEnabled);
+    const isPromptPending = useRef(lockEnabled);
     const systemUiOpenedAt = useRef(null);
     const isActive = appState !== 'background' && appState !== 'inactive';
 
     function lock() {
         if (lockEnabled) {
-            isPromptOwed.current = true;
+            isPromptPending.current = true;
             setIsLocked(true);
         }
     }
@@ -68,16 +68,16 @@ export function useAppLock() {
     // At launch the app can become active between the first render and the subscription above.
     useEffect(() => setAppState(AppState.currentState), []);
 
-    const showOwedPrompt = useEffectEvent(() => {
-        if (isPromptOwed.current) {
-            isPromptOwed.current = false;
+    const showPendingPrompt = useEffectEvent(() => {
+        if (isPromptPending.current) {
+            isPromptPending.current = false;
             unlockAction.run();
         }
     });
 
     useEffect(() => {
         if (isLocked && isActive) {
-            showOwedPrompt();
+            showPendingPrompt();
         }
     }, [isActive, isLocked]);
 

@@ -1,4 +1,4 @@
-// Stands in for the figures of a period that starts after today.
+// Replaces the figures of a period that starts after today.
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView } from '../../components/ds';

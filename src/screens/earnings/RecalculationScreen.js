@@ -37,12 +37,15 @@ export function RecalculationScreen({ navigation, route }) {
         [request],
         { keepsPreviousData: true },
     );
-    const recalculateAction = useAsyncAction(() => services.payTerms.recalculatePeriod(request), {
-        onSuccess: () => {
-            showSuccessToast(t('earnings.recalculation.done'));
-            navigation.goBack();
+    const recalculateAction = useAsyncAction(
+        (_input, writeOptions) => services.payTerms.recalculatePeriod(request, writeOptions),
+        {
+            onSuccess: () => {
+                showSuccessToast(t('earnings.recalculation.done'));
+                navigation.goBack();
+            },
         },
-    });
+    );
 
     function changePeriod(newPeriod) {
         setPeriod(newPeriod);

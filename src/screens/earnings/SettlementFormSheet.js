@@ -49,7 +49,7 @@ export function SettlementFormSheet({ earnings, onDismiss }) {
     const paymentType = useWatch({ control: form.control, name: 'paymentType' });
 
     function getOutcomeKey() {
-        if (earnings.signedPayableMinorUnits + earnings.scheduledPaymentsMinorUnits <= 0) {
+        if (earnings.isPaidInFull) {
             return earnings.signedPayableMinorUnits < 0 ? 'debt' : 'nothingDue';
         }
         return payableMinorUnits === 0 ? 'scheduled' : paymentType;

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { GroupedList, InitialsBadge, ListRow, MetricsPanel } from '../../components/ds';
-import { sumBy } from '../../domain/numbers';
+import { sumBalances } from '../../domain/settlement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getRateLabel, joinDetails } from '../../i18n/labels';
 import { getBalanceLabel } from './workerLabels';
@@ -12,15 +12,17 @@ export function WorkerList({ workers, emptyView }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const formatters = useFormatters();
-    const sumBalances = (sign) =>
-        sumBy(workers, (worker) => Math.max(0, sign * worker.balanceMinorUnits));
+    const { owedToWorkersMinorUnits, owedByWorkersMinorUnits } = sumBalances(workers);
     const metrics = [
         { label: t('workers.list.count'), value: formatters.formatDecimal(workers.length) },
         {
             label: t('workers.balance.owedToWorker'),
-            value: formatters.formatShortMoney(sumBalances(1)),
+            value: formatters.formatShortMoney(owedToWorkersMinorUnits),
         },
-        { label: t('workers.list.owedToYou'), value: formatters.formatShortMoney(sumBalances(-1)) },
+        {
+            label: t('workers.list.owedToYou'),
+            value: formatters.formatShortMoney(owedByWorkersMinorUnits),
+        },
     ];
 
     function renderWorker(worker) {

@@ -4,6 +4,7 @@ import { getCashTotals, getWorkerTotals } from '../../database/summaries.reposit
 import { MIN_DATE } from '../../domain/constants';
 import { ALL_DATES } from '../../domain/dates';
 import { sumBy } from '../../domain/numbers';
+import { sumBalances } from '../../domain/settlement';
 import { listWorkerBalances } from '../shared/workerAccounts';
 
 export async function getLedgerOverview(connection, today) {
@@ -12,15 +13,13 @@ export async function getLedgerOverview(connection, today) {
     const cash = await getCashTotals(connection, { from: MIN_DATE, to: today });
     const hasCash = Object.values(await getCashTotals(connection, ALL_DATES)).some(Boolean);
     const workerTotals = await getWorkerTotals(connection, ALL_DATES);
-    const amounts = balances.map((balance) => balance.balanceMinorUnits);
     return {
         isEmpty: siteCount === 0 && balances.length === 0 && !hasCash,
         siteCount,
         workerCount: balances.length,
         entryCount: sumBy([...workerTotals.values()], (totals) => totals.entryCount),
         cashBalanceMinorUnits: cash.balanceMinorUnits,
-        owedWorkerCount: amounts.filter((amount) => amount > 0).length,
-        owedToWorkersMinorUnits: sumBy(amounts, (amount) => Math.max(amount, 0)),
-        owedByWorkersMinorUnits: sumBy(amounts, (amount) => Math.max(-amount, 0)),
+        owedWorkerCount: balances.filter((balance) => balance.balanceMinorUnits > 0).length,
+        ...sumBalances(balances),
     };
 }

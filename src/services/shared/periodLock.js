@@ -4,7 +4,7 @@ import { getWorker } from '../../database/workers.repository';
 import { LedgerError } from '../../domain/errors';
 
 /** Returns the parameters that name a paid settlement over `period`, or null if there is none. */
-export async function findPeriodLock(connection, workerIds, period) {
+async function findPeriodLock(connection, workerIds, period) {
     const [settlement] = await listSettlements(connection, { workerIds, period, status: 'paid' });
     if (!settlement) {
         return null;

@@ -54,14 +54,11 @@ export async function refreshSettlements(connection, clock, settlements, period)
         (statement) => statement.worker.id,
     );
     const refreshedSettlements = targets.map((target, index) => {
-        const statement = statements.get(target.workerId);
-        // A scheduled payment lowers the payable amount, yet closes nothing.
-        const isPaid =
-            statement.signedPayableMinorUnits + statement.scheduledPaymentsMinorUnits <= 0;
+        const { isPaidInFull } = statements.get(target.workerId);
         return {
             ...target,
             ...getSettlementFigures(totals[index]),
-            status: isPaid ? 'paid' : target.status,
+            status: isPaidInFull ? 'paid' : target.status,
         };
     });
     await updateSettlements(connection, refreshedSettlements);

@@ -11,7 +11,7 @@ import { listWorkers } from '../../database/workers.repository';
 import { MIN_DATE } from '../../domain/constants';
 import { shiftDate, truncatePeriod } from '../../domain/dates';
 import { sumBy } from '../../domain/numbers';
-import { calculatePayableSteps } from '../../domain/settlement';
+import { calculateDebt, calculatePayableSteps } from '../../domain/settlement';
 import { groupBy } from '../../utils/collections';
 
 function getNet(totals) {
@@ -37,27 +37,36 @@ async function loadAccounts(connection, today, workerIds) {
         // A scheduled payment that is linked to a settlement is already effective, yet not paid.
         const allPayments =
             effectiveTotals.paymentsMinorUnits + sumScheduled(scheduledItems, 'payment', today);
-        return { worker, effectiveTotals, scheduledItems, allPayments };
+        const scheduledPayments = sumScheduled(scheduledItems, 'payment');
+        const currentBalance =
+            worker.openingBalanceMinorUnits +
+            effectiveTotals.earnedMinorUnits -
+            effectiveTotals.advancesMinorUnits -
+            (allPayments - scheduledPayments);
+        return {
+            worker,
+            effectiveTotals,
+            scheduledItems,
+            allPayments,
+            scheduledPayments,
+            currentBalance,
+        };
     });
 }
 
 /** Returns each worker's amounts and balance over all dates up to today, scheduled items apart. */
 export async function listWorkerBalances(connection, { today, workerIds = null }) {
     const accounts = await loadAccounts(connection, today, workerIds);
-    return accounts.map(({ worker, effectiveTotals, scheduledItems, allPayments }) => {
-        const scheduledPaymentsMinorUnits = sumScheduled(scheduledItems, 'payment');
-        const totals = {
-            ...effectiveTotals,
-            paymentsMinorUnits: allPayments - scheduledPaymentsMinorUnits,
-        };
-        return {
-            worker,
-            totals,
-            balanceMinorUnits: worker.openingBalanceMinorUnits + getNet(totals),
-            scheduledAdvancesMinorUnits: sumScheduled(scheduledItems, 'advance'),
-            scheduledPaymentsMinorUnits,
-        };
-    });
+    return accounts.map((account) => ({
+        worker: account.worker,
+        totals: {
+            ...account.effectiveTotals,
+            paymentsMinorUnits: account.allPayments - account.scheduledPayments,
+        },
+        balanceMinorUnits: account.currentBalance,
+        scheduledAdvancesMinorUnits: sumScheduled(account.scheduledItems, 'advance'),
+        scheduledPaymentsMinorUnits: account.scheduledPayments,
+    }));
 }
 
 /** Returns a Map from workerId to `{ cutoffDate, totalsAfter }`, for workers settled past `date`. */
@@ -83,7 +92,7 @@ async function getLaterCutoffs(connection, workerIds, date, today) {
 }
 
 function createStatement({ account, period, today, totals, closingTotals, laterCutoff }) {
-    const { worker, effectiveTotals, scheduledItems, allPayments } = account;
+    const { worker, effectiveTotals, scheduledItems, allPayments, scheduledPayments } = account;
     const cutoffDate = laterCutoff?.cutoffDate ?? period.to;
     const splitAtCutoff = (field) => {
         const amountAfter = laterCutoff
@@ -94,7 +103,7 @@ function createStatement({ account, period, today, totals, closingTotals, laterC
             { date: today, amountMinorUnits: amountAfter },
         ];
     };
-    const { unpaidAtCutoff, signedPayable, payable } = calculatePayableSteps({
+    const { unpaidAtCutoff, lowestUnpaid, payable } = calculatePayableSteps({
         openingBalance: worker.openingBalanceMinorUnits,
         earnings: splitAtCutoff('earnedMinorUnits'),
         advances: splitAtCutoff('advancesMinorUnits'),
@@ -105,6 +114,11 @@ function createStatement({ account, period, today, totals, closingTotals, laterC
     const closingBalance = worker.openingBalanceMinorUnits + getNet(closingTotals);
     const paymentsAfterPeriod = allPayments - closingTotals.paymentsMinorUnits;
     const scheduledAfterPeriod = sumScheduled(scheduledItems, 'payment', period.to);
+    const debt = calculateDebt({
+        lowestUnpaid,
+        closingBalance: closingBalance + scheduledPayments - scheduledAfterPeriod,
+        currentBalance: account.currentBalance,
+    });
     return {
         worker,
         period,
@@ -115,10 +129,13 @@ function createStatement({ account, period, today, totals, closingTotals, laterC
         laterSettledMinorUnits: unpaidAtCutoff + paymentsAfterPeriod - closingBalance,
         laterPaymentsMinorUnits: paymentsAfterPeriod - scheduledAfterPeriod,
         laterScheduledMinorUnits: scheduledAfterPeriod,
-        laterAdvancesMinorUnits: unpaidAtCutoff - signedPayable,
-        signedPayableMinorUnits: signedPayable,
+        laterAdvancesMinorUnits: unpaidAtCutoff - lowestUnpaid,
+        laterEarningsMinorUnits: payable - debt - lowestUnpaid,
+        signedPayableMinorUnits: payable - debt,
         payableMinorUnits: payable,
-        scheduledPaymentsMinorUnits: sumScheduled(scheduledItems, 'payment'),
+        scheduledPaymentsMinorUnits: scheduledPayments,
+        // A scheduled payment lowers the payable amount, yet closes nothing.
+        isPaidInFull: lowestUnpaid + scheduledPayments <= 0,
     };
 }
 
@@ -126,10 +143,12 @@ function createStatement({ account, period, today, totals, closingTotals, laterC
  * Returns each worker's statement for the dates of `period` up to today. Its lines add up:
  *
  *     previousBalance + net = closingBalance
- *     closingBalance + laterSettled − laterPayments − laterScheduled − laterAdvances = signedPayable
+ *     closingBalance + laterSettled − laterPayments − laterScheduled − laterAdvances
+ *         + laterEarnings = signedPayable, which is negative if the worker owes
  *
  * `laterSettled` is earnings less advances in later settled periods. `laterAdvances` is the part of
- * still later advances and deductions that later earnings do not cover.
+ * still later advances and deductions that later earnings do not cover. `laterEarnings` is the part
+ * of later payments that pays for work after the period.
  */
 export async function listWorkerStatements(connection, { period: fullPeriod, today, workerIds }) {
     const period = truncatePeriod(fullPeriod, today);

@@ -7,16 +7,23 @@ export function requestExtraDayChoice(t, rows, { canSkip } = {}) {
     const otherEntries = rows
         .flatMap((row) => row.otherEntries)
         .filter((entry) => isWorkedStatus(entry.status));
+    // With a third site, a half day at each is still more than one day.
+    const canHalve = otherEntries.length === rows.length;
     const sentences = [
         t('warnings.OVER_ONE_DAY.message', {
             workerNames: rows.map((row) => row.name),
             siteNames: [...new Set(otherEntries.map((entry) => entry.siteName))],
         }),
-        otherEntries.some((entry) => entry.status === 'overtime') &&
+        canHalve &&
+            otherEntries.some((entry) => entry.status === 'overtime') &&
             t('attendance.extraDay.dropsOvertime'),
     ];
     const choices = [
-        { value: 'halfAtEach', label: t('attendance.extraDay.halfAtEach'), variant: 'primary' },
+        canHalve && {
+            value: 'halfAtEach',
+            label: t('attendance.extraDay.halfAtEach'),
+            variant: 'primary',
+        },
         { value: 'payBoth', label: t('warnings.OVER_ONE_DAY.confirm'), variant: 'secondary' },
         canSkip && { value: 'skip', label: t('attendance.extraDay.skip'), variant: 'secondary' },
     ];

@@ -24,7 +24,7 @@ function getDetails(t, { formatShortMoney }, line) {
         describeAmount('previousBalance', line.previousBalanceMinorUnits),
         !line.isDone && describeAmount('payments', totals.paymentsMinorUnits),
         ...(line.isDone ? [] : listLaterAmounts(line)).map(({ id, minorUnits }) =>
-            describeAmount(id, id === 'laterSettled' ? minorUnits : -minorUnits),
+            describeAmount(id, id === 'laterSettled' ? minorUnits : Math.abs(minorUnits)),
         ),
     );
 }

@@ -1,5 +1,5 @@
-// Loads a payroll run. Without `period` it takes last month, or this month if last month has no
-// rows, and keeps that choice on every reload.
+// Loads a payroll run. Without `period` it takes last month, or this month if nobody listed had
+// started by then, and keeps that choice on every reload.
 import { useRef, useState } from 'react';
 
 import { useServices, useToday } from '../../../context/RuntimeContext';
@@ -20,7 +20,7 @@ export function usePayrollQuery({ period, siteId, isEnabled }) {
         if (!period && !defaultPeriod.current) {
             const lastMonth = getPresetPeriod('lastMonth', today);
             const run = await loadPayrollRun({ period: lastMonth, siteId });
-            if (run.rows.length > 0) {
+            if (run.rows.some(({ worker }) => worker.startDate <= lastMonth.to)) {
                 defaultPeriod.current = lastMonth;
                 return run;
             }
