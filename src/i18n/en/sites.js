@@ -43,7 +43,7 @@ export default {
         empty: 'No workers assigned yet',
         add: 'Add workers',
         create: { title: 'Add a new worker', detail: 'With a name and a rate' },
-        import: { title: 'Paste a list', detail: 'The whole crew, from a chat or a spreadsheet' },
+        import: { title: 'Paste a crew', detail: 'The whole crew, from a chat or a spreadsheet' },
         assign: { title: 'Assign a worker', detail: 'Someone you have already added' },
     },
     archive: {

@@ -46,7 +46,7 @@ export default {
             leave: '{{count}}\u00A0izinli',
         },
         noCrew: {
-            title: 'Bu gün için ekip yok',
+            title: 'Bu tarihte ekip yok',
             message: 'Bu şantiyede görevli işçi yok.',
             borrow: 'Başka şantiyeden al',
         },

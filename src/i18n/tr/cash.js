@@ -36,7 +36,7 @@ export default {
         editTitle: 'İşlemi düzenle',
         method: 'Ödeme şekli',
         direction: 'Yön',
-        transferHint: 'Virman toplamı ve maliyeti değiştirmez.',
+        transferHint: 'Virman, toplam bakiyeyi ve maliyeti değiştirmez.',
         scheduledHint: 'İleri tarihli: bakiyeye o gün yansır.',
         addWorker: 'İşçi ekle',
         owedToWorker: { before: 'Önceki alacağı', after: 'Kalan alacağı' },

@@ -43,7 +43,7 @@ export default {
     noProject: 'Proje dışı',
     worker: 'İşçi',
     allWorkers: 'Tüm işçiler',
-    andMore: '{{listedNames}} ve {{count}} diğer',
+    andMore: '{{listedNames}} ve diğerleri (+{{count}})',
     workerCount_one: '{{count, decimal}} işçi',
     workerCount_other: '{{count, decimal}} işçi',
     dayCount_one: '{{count, decimal}} gün',

@@ -43,7 +43,7 @@ export default {
         empty: 'Bu şantiyede henüz işçi yok',
         add: 'İşçi ekle',
         create: { title: 'Yeni işçi ekle', detail: 'Adı ve ücretiyle' },
-        import: { title: 'Liste yapıştır', detail: 'Tüm ekip, mesajdan ya da tablodan' },
+        import: { title: 'Ekip yapıştır', detail: 'Tüm ekip, mesajdan ya da tablodan' },
         assign: { title: 'Kayıtlı işçiyi ata', detail: 'Daha önce eklediğiniz biri' },
     },
     archive: {
@@ -70,7 +70,7 @@ export default {
     form: {
         newTitle: 'Yeni şantiye',
         editTitle: 'Şantiyeyi düzenle',
-        name: 'Ad',
+        name: 'Şantiye adı',
         client: 'İşveren',
         addressNote: 'Adres notu',
         startDate: 'Başlangıç tarihi',
