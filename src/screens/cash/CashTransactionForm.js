@@ -64,10 +64,12 @@ export function CashTransactionForm({ cashTransaction, prefilledValues }) {
     const isWorkerType = WORKER_CASH_TYPES.includes(type);
     const hasWorker = isWorkerType && Boolean(workerId);
     const needsWorker = isWorkerType && !workerId;
+    const isOpeningCash = category === OPENING_CASH_CATEGORY;
+    const newTitleKey = isOpeningCash ? 'terms.category.openingCash' : `cash.form.newTitle.${type}`;
 
     return (
         <ScreenLayout
-            title={t(cashTransaction ? 'cash.form.editTitle' : `cash.form.newTitle.${type}`)}
+            title={t(cashTransaction ? 'cash.form.editTitle' : newTitleKey)}
             footer={
                 <>
                     {hasWorker ? (
@@ -110,7 +112,7 @@ export function CashTransactionForm({ cashTransaction, prefilledValues }) {
                     label={t('common.date')}
                     hint={date > today ? t('cash.form.scheduledHint') : null}
                 />
-                {isTransfer || category === OPENING_CASH_CATEGORY ? null : (
+                {isTransfer || isOpeningCash ? null : (
                     <FormSiteInput isOptional form={form} projectName="projectId" />
                 )}
                 {isWorkerType ? <CategoryInput form={form} type={type} /> : null}

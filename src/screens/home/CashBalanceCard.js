@@ -27,8 +27,16 @@ export function CashBalanceCard({ cash }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { formatMoney } = useFormatters();
-    const formatAccount = (method) =>
-        `${t(`terms.method.${method}`)} ${cash ? formatMoney(cash[`${method}MinorUnits`]) : '—'}`;
+
+    function renderAccount(method) {
+        const minorUnits = cash?.[`${method}MinorUnits`];
+        return (
+            <AppText isNumeric variant="secondary" tone={minorUnits < 0 ? 'danger' : undefined}>
+                {`${t(`terms.method.${method}`)} ${cash ? formatMoney(minorUnits) : '—'}`}
+            </AppText>
+        );
+    }
+
     return (
         <ListSection>
             <PressableArea
@@ -41,10 +49,9 @@ export function CashBalanceCard({ cash }) {
                     tone={cash?.balanceMinorUnits < 0 ? 'danger' : undefined}
                 />
                 <View style={styles.accounts}>
-                    <AppText isNumeric variant="secondary">{`${formatAccount('cash')} ·`}</AppText>
-                    <AppText isNumeric variant="secondary">
-                        {formatAccount('bank')}
-                    </AppText>
+                    {renderAccount('cash')}
+                    <AppText variant="secondary">·</AppText>
+                    {renderAccount('bank')}
                 </View>
             </PressableArea>
             <View style={styles.actions}>

@@ -8,10 +8,9 @@ import { OPENING_CASH_CATEGORY } from '../../domain/constants';
 export function FirstUsePrompts({ dashboard }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { siteCount, workerCount, cash } = dashboard;
-    if (siteCount > 0 && workerCount > 0) {
-        return null;
-    }
+    const { siteCount, workerCount, cash, activeSites } = dashboard;
+    // The opening cash is optional, so its prompt ends with the first cost.
+    const hasCosts = activeSites.some((site) => site.totals.costMinorUnits !== 0);
     const hasCashRecords = Object.values(cash).some((minorUnits) => minorUnits !== 0);
     const prompts = [
         siteCount === 0 && { key: 'firstSite', icon: 'map-pin', tone: 'accent', route: 'SiteForm' },
@@ -21,14 +20,18 @@ export function FirstUsePrompts({ dashboard }) {
             tone: 'accent',
             route: 'WorkerForm',
         },
-        !hasCashRecords && {
-            key: 'openingCash',
-            icon: 'flag',
-            route: 'CashTransactionForm',
-            params: { type: 'income', category: OPENING_CASH_CATEGORY },
-        },
+        !hasCashRecords &&
+            !hasCosts && {
+                key: 'openingCash',
+                icon: 'flag',
+                route: 'CashTransactionForm',
+                params: { type: 'income', category: OPENING_CASH_CATEGORY },
+            },
         siteCount + workerCount === 0 && { key: 'restore', icon: 'download', route: 'Restore' },
     ].filter(Boolean);
+    if (prompts.length === 0) {
+        return null;
+    }
     return (
         <ListSection title={t('home.getStarted')}>
             {prompts.map(({ key, icon, tone, route, params }) => (

@@ -7,6 +7,13 @@ import { ActionButton, AppText, ListSection } from '../../components/ds';
 import { useFormatters } from '../../hooks/useFormatters';
 import { COLOR_TOKENS, SPACING, TONES } from '../../theme/tokens';
 
+/** Once a site is marked, returns the next one with a crew to mark. */
+function findNextSiteId(sites) {
+    return sites.some((site) => site.isMarked)
+        ? sites.find((site) => !site.isMarked && site.headcount > 0)?.id
+        : undefined;
+}
+
 export function TodayCard({ dashboard }) {
     const { t } = useTranslation();
     const navigation = useNavigation();
@@ -41,7 +48,11 @@ export function TodayCard({ dashboard }) {
                 </View>
                 <ActionButton
                     label={t('home.takeAttendance')}
-                    onPress={() => navigation.navigate('DailyAttendance')}
+                    onPress={() =>
+                        navigation.navigate('DailyAttendance', {
+                            siteId: findNextSiteId(dashboard.activeSites),
+                        })
+                    }
                 />
             </View>
         </ListSection>
