@@ -25,7 +25,7 @@ export default {
     cashSection: 'Advances and payments',
     time: {
         dayCount: 'Days',
-        hours: 'Hours',
+        hours: 'Regular h',
         overtimeHours: 'Overtime h',
         absenceCount: 'Absent',
         leaveCount: 'Leave',
@@ -90,6 +90,7 @@ export default {
     settlements: {
         title: 'Settlements',
         gross: 'gross',
+        netHint: 'For this period alone, without the balance carried in.',
         empty: {
             title: 'No settlements yet',
             message: 'Record one in Earnings, or pay the whole crew on Payday.',
@@ -145,9 +146,11 @@ export default {
         rowHint: 'Changes the amount or the method',
         changedFrom: 'Instead of {{amount}}',
         details: {
-            adjustments: 'adjustments {{amount}}',
+            adjustments: 'extras {{amount}}',
+            deductions: 'deductions {{amount}}',
             advances: 'advances {{amount}}',
             previousBalance: 'carried in {{amount}}',
+            previousDebt: 'debt carried in {{amount}}',
             payments: 'payments {{amount}}',
             laterSettled: 'later periods {{amount}}',
             laterAdvances: 'later advances {{amount}}',
@@ -159,6 +162,7 @@ export default {
         pay_other: 'Pay {{count}} workers',
         settle_one: 'Settle {{count}} worker',
         settle_other: 'Settle {{count}} workers',
+        payAllBy: { cash: 'Pay all in cash', bank: 'Pay all by bank' },
         noneSelected: 'Select workers to pay',
         withoutPayment: '{{count}} more settled with no payment',
         lockHint: 'The period is locked for everyone who is paid in full.',

@@ -121,6 +121,7 @@ export default {
         label: 'Delete worker',
         title: 'Delete this worker?',
         message: '{{workerName}} has no records and will be deleted for good.',
+        blockedTitle: 'A worker with records cannot be deleted',
         done: 'Worker deleted',
     },
     import: {

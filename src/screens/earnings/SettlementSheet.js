@@ -22,7 +22,7 @@ export function SettlementSheet({ worker, settlement, onShowEarnings, onDismiss 
             onDismiss={onDismiss}
         >
             {settlement.isChanged ? <SettlementChangeAlert settlement={settlement} /> : null}
-            <ListSection>
+            <ListSection caption={netMinorUnits === 0 ? null : t('earnings.settlements.netHint')}>
                 <AmountRow title={t('earnings.lines.gross')} minorUnits={grossMinorUnits} />
                 <AmountRow title={t('earnings.lines.advances')} minorUnits={-advancesMinorUnits} />
                 <AmountRow title={t('earnings.lines.payments')} minorUnits={-paymentsMinorUnits} />

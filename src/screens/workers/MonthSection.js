@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LinkButton, ListRow, ListSection, MonthStepper, QueryView } from '../../components/ds';
 import { getMonthPeriod } from '../../domain/dates';
+import { findUnsettledPeriods } from '../../domain/settlement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../i18n/labels';
 import { SPACING } from '../../theme/tokens';
@@ -20,6 +21,8 @@ export function MonthSection({ workerId, month, query, onChangeMonth }) {
     const formatters = useFormatters();
     const period = getMonthPeriod(month);
     const { totals, entries = [], settlements = [], adjustments = [] } = query.data ?? {};
+    const paidSettlements = settlements.filter(({ status }) => status === 'paid');
+    const isPaid = findUnsettledPeriods(period, paidSettlements).length === 0;
 
     function describeAttendance({ dayCount, overtimeHours, absenceCount, leaveCount }) {
         return joinDetails(
@@ -53,7 +56,7 @@ export function MonthSection({ workerId, month, query, onChangeMonth }) {
                     <MonthStepper month={month} onChange={onChangeMonth} />
                 </View>
                 <LinkButton
-                    label={t('workers.month.settle')}
+                    label={t(isPaid ? 'earnings.title' : 'workers.month.settle')}
                     onPress={() => navigation.navigate('Earnings', { workerId, period })}
                 />
             </View>

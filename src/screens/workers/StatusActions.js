@@ -38,7 +38,7 @@ export function StatusActions({ profile: { worker, balanceMinorUnits, hasRecords
             navigation.goBack();
         },
     });
-    const offerDeactivation = () => deactivateAction.run('errors.WORKER_HAS_RECORDS');
+    const offerDeactivation = () => deactivateAction.run('workers.delete.blockedTitle');
 
     return (
         <>

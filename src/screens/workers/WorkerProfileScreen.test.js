@@ -180,3 +180,15 @@ describe('the worker’s status', () => {
         expect(await findControl('Remove from Çamlık')).toBeOnTheScreen();
     });
 });
+
+it('links a paid month to its earnings, and does not offer to settle it', async () => {
+    const ledger = await createLedgerWithWorker();
+    await saveFullDays(ledger.services, ledger.worker, MARCH, 2);
+    await settlePeriod(ledger, ledger.worker, MARCH);
+    await openWorkerProfile(ledger);
+
+    await tap('Previous month');
+
+    expect(await findControl('Earnings')).toBeOnTheScreen();
+    expect(screen.queryByText('Settle')).toBeNull();
+});

@@ -1,4 +1,5 @@
 // Confirms the selected `lines` with their totals and the payment date, and saves them at once.
+// `onChangeMethod(method)` sets the method of all of them.
 import { useTranslation } from 'react-i18next';
 
 import { ListSection } from '../../../components/ds';
@@ -13,7 +14,7 @@ import { AmountRow } from '../AmountRow';
 import { FormPaymentDateInput } from '../FormPaymentDateInput';
 import { summarizePayments, toWorkerPayment } from './payrollLines';
 
-export function PayrollConfirmationSheet({ period, lines, onSaved, onDismiss }) {
+export function PayrollConfirmationSheet({ period, lines, onChangeMethod, onSaved, onDismiss }) {
     const { t } = useTranslation();
     const { formatPeriod } = useFormatters();
     const { savePayrollRun } = useServices().payroll;
@@ -35,6 +36,11 @@ export function PayrollConfirmationSheet({ period, lines, onSaved, onDismiss }) 
         },
     });
     const lockHint = t('earnings.payroll.lockHint');
+    const otherMethod = amountsByMethod.cash > 0 ? 'bank' : 'cash';
+    const methodAction = {
+        label: t(`earnings.payroll.payAllBy.${otherMethod}`),
+        onPress: () => onChangeMethod(otherMethod),
+    };
     return (
         <FormSheet
             hasCancelButton
@@ -53,7 +59,11 @@ export function PayrollConfirmationSheet({ period, lines, onSaved, onDismiss }) 
             submitLabel={t('earnings.payroll.confirm')}
             onDismiss={onDismiss}
         >
-            <ListSection caption={hasPayments ? null : lockHint}>
+            <ListSection
+                title={hasPayments ? t('earnings.method') : null}
+                action={hasPayments ? methodAction : null}
+                caption={hasPayments ? null : lockHint}
+            >
                 {PAYMENT_METHODS.map((method) => (
                     <AmountRow
                         key={method}

@@ -16,12 +16,15 @@ function getDetails(t, { formatShortMoney }, line) {
     const describeAmount = (key, minorUnits) =>
         minorUnits !== 0 &&
         t(`earnings.payroll.details.${key}`, { amount: formatShortMoney(minorUnits) });
+    // A word replaces the minus sign, which a line break can separate from its amount.
+    const describeSignedAmount = (positiveKey, negativeKey, minorUnits) =>
+        describeAmount(minorUnits > 0 ? positiveKey : negativeKey, Math.abs(minorUnits));
     return joinDetails(
         !worker.isActive && t('common.inactive'),
         t('common.dayCount', { count: totals.dayCount }),
-        describeAmount('adjustments', totals.adjustmentsMinorUnits),
+        describeSignedAmount('adjustments', 'deductions', totals.adjustmentsMinorUnits),
         describeAmount('advances', totals.advancesMinorUnits),
-        describeAmount('previousBalance', line.previousBalanceMinorUnits),
+        describeSignedAmount('previousBalance', 'previousDebt', line.previousBalanceMinorUnits),
         !line.isDone && describeAmount('payments', totals.paymentsMinorUnits),
         ...(line.isDone ? [] : listLaterAmounts(line)).map(({ id, minorUnits }) =>
             describeAmount(id, id === 'laterSettled' ? minorUnits : Math.abs(minorUnits)),

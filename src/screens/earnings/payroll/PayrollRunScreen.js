@@ -127,6 +127,7 @@ export function PayrollRunScreen({ navigation, route }) {
                 <PayrollConfirmationSheet
                     period={period}
                     lines={selectedLines}
+                    onChangeMethod={(method) => editLines(selectedLines, { method })}
                     onSaved={finishRun}
                     onDismiss={() => setIsConfirming(false)}
                 />

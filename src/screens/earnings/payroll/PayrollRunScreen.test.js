@@ -297,3 +297,26 @@ it('exports the payday sheet of the shown period', async () => {
 
     expect(await findControl(/^Payday sheet/)).toBeChecked();
 });
+
+it('pays every selected worker by bank after one tap in the confirmation', async () => {
+    const ledger = await openPayrollRun(await createCrewLedger());
+
+    await tap(/^Pay \d/);
+    await tap('Pay all by bank');
+    await tap('Confirm');
+
+    expect(await listPayments(ledger, ledger.ali)).toMatchObject([{ method: 'bank' }]);
+    expect(await listPayments(ledger, ledger.cem)).toMatchObject([{ method: 'bank' }]);
+});
+
+it('names a debt that is carried in, with no minus sign', async () => {
+    const ledger = await createCrewLedger();
+    await addCash(ledger.services, 'advance', 50_000, {
+        workerId: ledger.ali.id,
+        date: '2027-02-20',
+    });
+
+    await openPayrollRun(ledger);
+
+    expect(await screen.findByText('3 days · debt carried in ₺500')).toBeOnTheScreen();
+});
