@@ -41,9 +41,7 @@ function handleBackgroundNotifications({ adapters, services, notificationStore }
 }
 
 function watchNotifications({ adapters, notificationStore }) {
-    return adapters.notifier.subscribe((event) =>
-        recordNotificationEvent(notificationStore, event),
-    );
+    adapters.notifier.subscribe((event) => recordNotificationEvent(notificationStore, event));
 }
 
 /**
@@ -64,10 +62,11 @@ export function createApp(adapters) {
     };
     followLocale(context.settingsStore);
     handleBackgroundNotifications(runtime);
+    // iOS sends the tap that launched the app one second after Notifee loads, rendered or not.
+    watchNotifications(runtime);
 
     return function App() {
         useEffect(() => watchToday(runtime.todayStore, adapters.clock), []);
-        useEffect(() => watchNotifications(runtime), []);
 
         return (
             <GestureHandlerRootView style={styles.root}>

@@ -36,6 +36,7 @@ export function ReminderBanner() {
         <View
             role="alert"
             aria-live="assertive"
+            collapsable={false}
             style={[styles.banner, { top: insets.top + SPACING.sm }]}
         >
             <DueReminderRow

@@ -37,7 +37,7 @@ export function ExportPlanSummary({ query, needsWorker }) {
         return <ExportAlert error={{ code: 'NOTHING_TO_EXPORT' }} />;
     }
     return (
-        <AppText isNumeric aria-live="polite" variant="secondary" align="center">
+        <AppText isNumeric accessibilityLiveRegion="polite" variant="secondary" align="center">
             {describePlan()}
         </AppText>
     );

@@ -82,7 +82,12 @@ export function HoursStepper({
                 </View>
             </View>
             {errorMessage ? (
-                <AppText role="alert" aria-live="polite" variant="secondary" tone="danger">
+                <AppText
+                    role="alert"
+                    accessibilityLiveRegion="polite"
+                    variant="secondary"
+                    tone="danger"
+                >
                     {errorMessage}
                 </AppText>
             ) : null}
