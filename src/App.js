@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationSheet, ToastHost } from './components/ds';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { SheetBackground } from './components/SheetBackground';
 import { createNotificationStore, recordNotificationEvent } from './context/notificationStore';
 import { RuntimeContext } from './context/RuntimeContext';
 import { createTodayStore, watchToday } from './context/todayStore';
@@ -77,9 +78,11 @@ export function createApp(adapters) {
                             <AppLockGate>
                                 <ErrorBoundary>
                                     <PaperProvider theme={PAPER_THEME}>
-                                        <LedgerGate>
-                                            <RootNavigator />
-                                        </LedgerGate>
+                                        <SheetBackground>
+                                            <LedgerGate>
+                                                <RootNavigator />
+                                            </LedgerGate>
+                                        </SheetBackground>
                                         <ConfirmationSheet />
                                     </PaperProvider>
                                 </ErrorBoundary>

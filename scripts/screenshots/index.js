@@ -1,6 +1,7 @@
 // Writes a PNG of every screen and state to artifacts/screenshots/<locale>-<width>/.
 //
 // Usage: npm run screenshots -- [--only <text in a scenario's name>] [--variant tr-360,en-390]
+// A variant is a language and a width (360, 390 or 430). The suffix -large scales the text by 1.3.
 //
 // A file in scenarios/ exports `{ name, run(app, capture), ...options of openPreview }` objects.
 import fs from 'node:fs';
@@ -11,6 +12,7 @@ import { launchChromium } from '../../test/e2e/support/launchChromium';
 import { openPreview } from '../../test/e2e/support/openPreview';
 import { startPreviewServer } from '../../test/e2e/support/previewServer';
 import { findLayoutProblems } from './findLayoutProblems';
+import { LARGE_TEXT_STYLE } from './largeTextStyle';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../artifacts/screenshots');
 const VIEWPORT_HEIGHTS = { 360: 640, 390: 844, 430: 932 };
@@ -26,7 +28,7 @@ function loadScenarios(nameFilter) {
 
 /** Returns the scenario's problems: failed steps, console errors and layout faults. */
 async function runScenario(browser, url, { name, run, ...options }, variant) {
-    const [locale, width] = variant.split('-');
+    const [locale, width, textSize] = variant.split('-');
     const viewport = { width: Number(width), height: VIEWPORT_HEIGHTS[width] };
     const app = await openPreview(browser, url, {
         ...options,
@@ -34,6 +36,10 @@ async function runScenario(browser, url, { name, run, ...options }, variant) {
         viewport,
         deviceScaleFactor: 2,
     });
+
+    if (textSize === 'large') {
+        await app.page.addStyleTag({ content: LARGE_TEXT_STYLE });
+    }
 
     async function capture(stateName) {
         await app.page.mouse.move(0, 0);

@@ -288,3 +288,18 @@ it('changes no pay by a weather stoppage', async () => {
 
     expect((await getMarchTotals(services, worker)).earnedMinorUnits).toBe(100_000);
 });
+
+it('counts a site as marked on a weather stoppage with no entries', async () => {
+    const { services, site } = await createLedgerWithWorker();
+
+    await services.attendance.saveDailyAttendance({
+        siteId: site.id,
+        date: TODAY,
+        entries: [],
+        dayLog: { isWeatherStoppage: true },
+    });
+
+    expect((await services.dashboard.loadDashboard()).activeSites).toMatchObject([
+        { isMarked: true },
+    ]);
+});

@@ -1,4 +1,5 @@
 // The figures on Home.
+import { listStoppageDays } from '../database/dayLogs.repository';
 import { countMarkedWorkers, listMarkedDays } from '../database/entries.repository';
 import { listSites } from '../database/sites.repository';
 import { getCashTotals } from '../database/summaries.repository';
@@ -16,7 +17,11 @@ export function loadDashboard({ database, clock }) {
             sites.filter((site) => site.status === 'active'),
             today,
         );
-        const markedDays = await listMarkedDays(connection, { from: today, to: today });
+        const period = { from: today, to: today };
+        const markedDays = [
+            ...(await listMarkedDays(connection, period)),
+            ...(await listStoppageDays(connection, { period })),
+        ];
         const { workerCount, activeWorkerCount } = await countWorkers(connection);
         const marked = await countMarkedWorkers(connection, today);
         return {

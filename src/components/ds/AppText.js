@@ -1,6 +1,5 @@
 // All text in the app.
-import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, Text } from 'react-native';
 
 import { COLOR_TOKENS, MAX_FONT_SCALE, TEXT_VARIANTS, TONES } from '../../theme/tokens';
 

@@ -172,6 +172,7 @@ describe('a tap on a notification', () => {
         await typeText('Amount', '750');
 
         await pressNotification(adapters, await deliverToApp(adapters));
+        await tap('Close');
         await tap('Back');
 
         expect(screen.getByDisplayValue('750')).toBeOnTheScreen();
