@@ -38,7 +38,7 @@ it('shows the right balances after attendance, an advance and a reload', async (
     expect(await readControl(/^Cash balance/)).toContain('−₺200.00');
     expect(await readControl(/^Çamlık/)).toContain('₺2,838');
     await app.tap('Workers');
-    await app.waitForText('₺1,000.00 a day');
+    await app.waitForText('₺1,000 a day');
     expect(await readControl(/^Ali Yıldız/)).toContain('₺1,187.50');
     expect(await readControl(/^Cem Öztürk/)).toContain('₺1,000.50');
     expect(await readControl(/^İsmail Işık/)).toContain('₺450.00');
