@@ -2,7 +2,7 @@
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../src/theme/tokens';
 
 function createRule(property, pixels) {
-    const selector = `[style*="Inter-"][style*="${property}: ${pixels}px"]`;
+    const selector = `:is(div, span, h1, input, textarea):not([style*="Feather"])[style*="${property}: ${pixels}px"]`;
     return `${selector} { ${property}: ${pixels * MAX_FONT_SCALE}px !important }`;
 }
 

@@ -44,3 +44,8 @@ export function getCashTransactionDetails(t, formatters, cashTransaction) {
         note,
     );
 }
+
+/** Returns `{ value, label }` options whose labels are the keys `keyPrefix.value`. */
+export function createOptions(t, keyPrefix, values) {
+    return values.map((value) => ({ value, label: t(`${keyPrefix}.${value}`) }));
+}

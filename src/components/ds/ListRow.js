@@ -7,6 +7,8 @@ import { FeatherIcon } from './FeatherIcon';
 import { IconBadge } from './IconBadge';
 import { PressableArea } from './PressableArea';
 
+const MIN_TITLE_WIDTH = 104;
+
 /**
  * `subtitle` is text or an element. `leading` and `trailing` are elements. `tone` colours the
  * title and the icon. Other props go to PressableArea.
@@ -29,30 +31,32 @@ export function ListRow({
     const content = (
         <>
             {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
-            <View style={styles.body}>
-                <AppText variant="medium" tone={tone} numberOfLines={2}>
-                    {title}
-                </AppText>
-                {typeof subtitle === 'string' && subtitle ? (
-                    <AppText variant="secondary" tone={subtitleTone} numberOfLines={3}>
-                        {subtitle}
+            <View style={styles.texts}>
+                <View style={styles.body}>
+                    <AppText variant="medium" tone={tone} numberOfLines={2}>
+                        {title}
                     </AppText>
-                ) : (
-                    subtitle || null
+                    {typeof subtitle === 'string' && subtitle ? (
+                        <AppText variant="secondary" tone={subtitleTone} numberOfLines={3}>
+                            {subtitle}
+                        </AppText>
+                    ) : (
+                        subtitle || null
+                    )}
+                </View>
+                {value === undefined || value === null ? null : (
+                    <View style={styles.value}>
+                        <AppText isNumeric variant="strong" tone={valueTone}>
+                            {value}
+                        </AppText>
+                        {valueCaption ? (
+                            <AppText isNumeric variant="secondary">
+                                {valueCaption}
+                            </AppText>
+                        ) : null}
+                    </View>
                 )}
             </View>
-            {value === undefined || value === null ? null : (
-                <View style={styles.value}>
-                    <AppText isNumeric variant="strong" tone={valueTone}>
-                        {value}
-                    </AppText>
-                    {valueCaption ? (
-                        <AppText isNumeric variant="secondary">
-                            {valueCaption}
-                        </AppText>
-                    ) : null}
-                </View>
-            )}
             {trailing}
             {hasChevron ? (
                 <FeatherIcon
@@ -81,7 +85,15 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.lg,
         paddingVertical: 10,
     },
-    body: { flex: 1, gap: 1 },
-    value: { alignItems: 'flex-end', gap: 1 },
+    // A value that leaves the title under its basis moves to a line of its own.
+    texts: {
+        alignItems: 'center',
+        columnGap: SPACING.md,
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+    },
+    body: { flexBasis: MIN_TITLE_WIDTH, flexGrow: 1, flexShrink: 1, gap: 1 },
+    value: { alignItems: 'flex-end', gap: 1, marginLeft: 'auto' },
     chevron: { marginHorizontal: -SPACING.xs },
 });

@@ -6,6 +6,7 @@ import { useToday } from '../../context/RuntimeContext';
 import { MIN_DATE } from '../../domain/constants';
 import { getEarlierDate, getMonth, getMonthPeriod } from '../../domain/dates';
 import { getPresetPeriod } from '../../domain/periodPresets';
+import { createOptions } from '../../i18n/labels';
 import { ActionButton } from './ActionButton';
 import { BottomSheet } from './BottomSheet';
 import { ButtonRow } from './ButtonRow';
@@ -53,10 +54,7 @@ export function PeriodSheet({ period, presets = DEFAULT_PRESETS, onChange, onDis
             <SegmentedChoice
                 isGrid
                 label={t('common.period')}
-                options={presets.map((preset) => ({
-                    value: preset,
-                    label: t(`terms.period.${preset}`),
-                }))}
+                options={createOptions(t, 'terms.period', presets)}
                 value={selectedPreset}
                 onChange={(preset) => applyPeriod(getPresetPeriod(preset, today))}
             />

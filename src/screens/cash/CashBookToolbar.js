@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FilterBar, OptionChip, PeriodChip, SearchBox } from '../../components/ds';
 import { CASH_TRANSACTION_TYPES } from '../../domain/constants';
 import { useSiteOptions, useWorkerOptions } from '../../hooks/useOptions';
+import { createOptions } from '../../i18n/labels';
 import { SPACING } from '../../theme/tokens';
 
 const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'thisWeek', 'lastWeek', 'thisYear', 'allDates'];
@@ -17,10 +18,7 @@ export function CashBookToolbar({ filter, isSearchOpen }) {
             field: 'type',
             label: t('cash.type'),
             allLabel: t('cash.book.allTypes'),
-            options: CASH_TRANSACTION_TYPES.map((value) => ({
-                value,
-                label: t(`terms.cashType.${value}`),
-            })),
+            options: createOptions(t, 'terms.cashType', CASH_TRANSACTION_TYPES),
         },
         {
             field: 'siteId',

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedChoice } from '../../components/ds';
 import { useFormField } from '../../components/form/useFormField';
 import { CASH_TRANSACTION_TYPES } from '../../domain/constants';
+import { createOptions } from '../../i18n/labels';
 import { COLOR_TOKENS, SPACING } from '../../theme/tokens';
 
 export function CashTypeInput({ form }) {
@@ -24,10 +25,7 @@ export function CashTypeInput({ form }) {
         <View style={styles.strip}>
             <SegmentedChoice
                 label={t('cash.type')}
-                options={CASH_TRANSACTION_TYPES.map((value) => ({
-                    value,
-                    label: t(`terms.cashType.${value}`),
-                }))}
+                options={createOptions(t, 'terms.cashType', CASH_TRANSACTION_TYPES)}
                 value={field.value}
                 onChange={changeType}
             />

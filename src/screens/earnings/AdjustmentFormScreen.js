@@ -21,6 +21,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { createOptions } from '../../i18n/labels';
 import { showSuccessToast } from '../../utils/toasts';
 
 function AdjustmentForm({ title, worker, adjustment, initialDate }) {
@@ -73,10 +74,7 @@ function AdjustmentForm({ title, worker, adjustment, initialDate }) {
                     control="segments"
                     label={t('earnings.adjustment.type')}
                     hint={t(`earnings.adjustment.typeHint.${type}`)}
-                    options={ADJUSTMENT_TYPES.map((value) => ({
-                        value,
-                        label: t(`terms.adjustmentType.${value}`),
-                    }))}
+                    options={createOptions(t, 'terms.adjustmentType', ADJUSTMENT_TYPES)}
                 />
                 <FormMoneyInput
                     isLarge

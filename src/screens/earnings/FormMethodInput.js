@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormChoiceInput } from '../../components/form';
 import { PAYMENT_METHODS } from '../../domain/constants';
+import { createOptions } from '../../i18n/labels';
 
 export function FormMethodInput({ form }) {
     const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function FormMethodInput({ form }) {
             name="method"
             control="segments"
             label={t('earnings.method')}
-            options={PAYMENT_METHODS.map((value) => ({ value, label: t(`terms.method.${value}`) }))}
+            options={createOptions(t, 'terms.method', PAYMENT_METHODS)}
         />
     );
 }

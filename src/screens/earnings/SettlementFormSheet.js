@@ -8,7 +8,7 @@ import { useServices, useToday } from '../../context/RuntimeContext';
 import { settlementFormSchema } from '../../domain/schemas/earnings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { joinDetails } from '../../i18n/labels';
+import { createOptions, joinDetails } from '../../i18n/labels';
 import { AmountRow } from './AmountRow';
 import { FormMethodInput } from './FormMethodInput';
 import { FormPaymentDateInput } from './FormPaymentDateInput';
@@ -77,10 +77,7 @@ export function SettlementFormSheet({ earnings, onDismiss }) {
                     name="paymentType"
                     control="segments"
                     label={t('terms.cashType.payment')}
-                    options={PAYMENT_TYPES.map((value) => ({
-                        value,
-                        label: t(`earnings.settlement.paymentType.${value}`),
-                    }))}
+                    options={createOptions(t, 'earnings.settlement.paymentType', PAYMENT_TYPES)}
                 />
             ) : null}
             {paymentType === 'partial' ? (

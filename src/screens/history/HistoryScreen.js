@@ -16,6 +16,7 @@ import { toDateString } from '../../domain/dates';
 import { useDayTitle } from '../../hooks/useDayTitle';
 import { useWorkerOptions } from '../../hooks/useOptions';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { createOptions } from '../../i18n/labels';
 import { HISTORY_RECORD_TYPES } from './describeHistoryEvent';
 import { HistoryEventRow } from './HistoryEventRow';
 
@@ -32,10 +33,7 @@ export function HistoryScreen({ route }) {
             <OptionChip
                 label={t('history.recordType')}
                 allLabel={t('history.allRecords')}
-                options={HISTORY_RECORD_TYPES.map((value) => ({
-                    value,
-                    label: t(`history.record.${value}`),
-                }))}
+                options={createOptions(t, 'history.record', HISTORY_RECORD_TYPES)}
                 value={filter.recordType}
                 onChange={(recordType) => setFilter({ ...filter, recordType })}
             />

@@ -21,6 +21,7 @@ import { reminderSchema } from '../../domain/schemas/reminder';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useWorkerOptions } from '../../hooks/useOptions';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { createOptions } from '../../i18n/labels';
 import { showSuccessToast } from '../../utils/toasts';
 import { FormDateTimeInput } from './FormDateTimeInput';
 import { getLinkedRoute } from './linkedRoute';
@@ -95,9 +96,6 @@ export function ReminderForm({ reminder }) {
         },
     });
 
-    const createOptions = (keyPrefix, optionValues) =>
-        optionValues.map((value) => ({ value, label: t(`${keyPrefix}.${value}`) }));
-
     return (
         <ScreenLayout
             title={t(reminder ? 'reminders.form.editTitle' : 'reminders.form.newTitle')}
@@ -115,7 +113,7 @@ export function ReminderForm({ reminder }) {
                     name="type"
                     control="picker"
                     label={t('reminders.form.type')}
-                    options={createOptions('reminders.type', REMINDER_TYPES)}
+                    options={createOptions(t, 'reminders.type', REMINDER_TYPES)}
                 />
                 <FormDateTimeInput
                     form={form}
@@ -128,7 +126,7 @@ export function ReminderForm({ reminder }) {
                     control="segments"
                     label={t('reminders.form.repeat')}
                     hint={repeatHint}
-                    options={createOptions('reminders.repeat', REMINDER_REPEATS)}
+                    options={createOptions(t, 'reminders.repeat', REMINDER_REPEATS)}
                 />
             </FormCard>
             <FormCard caption={t(`reminders.form.opens.${getLinkedRoute(values).name}`)}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame, SegmentedChoice } from '../../components/ds';
 import { useToday } from '../../context/RuntimeContext';
 import { getPresetPeriod } from '../../domain/periodPresets';
+import { createOptions } from '../../i18n/labels';
 import { PeriodBox } from './PeriodBox';
 
 const PRESETS = ['thisMonth', 'lastMonth', 'thisYear'];
@@ -19,7 +20,7 @@ export function PeriodField({ period, onChange }) {
         <FieldFrame label={t('common.period')}>
             <SegmentedChoice
                 label={t('common.period')}
-                options={PRESETS.map((value) => ({ value, label: t(`terms.period.${value}`) }))}
+                options={createOptions(t, 'terms.period', PRESETS)}
                 value={selectedPreset}
                 onChange={(preset) => onChange(getPresetPeriod(preset, today))}
             />

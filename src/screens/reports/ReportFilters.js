@@ -5,6 +5,7 @@ import { FieldFrame, OptionBox } from '../../components/ds';
 import { CASH_TRANSACTION_TYPES } from '../../domain/constants';
 import { REPORT_FILTERS } from '../../domain/schemas/report';
 import { useProjectOptions, useSiteOptions, useWorkerOptions } from '../../hooks/useOptions';
+import { createOptions } from '../../i18n/labels';
 
 /** `onChange` receives the changed fields of `request`. */
 export function ReportFilters({ request, onChange }) {
@@ -28,10 +29,7 @@ export function ReportFilters({ request, onChange }) {
         cashType: {
             label: t('reports.columns.type'),
             noneLabel: t('reports.allTypes'),
-            options: CASH_TRANSACTION_TYPES.map((value) => ({
-                value,
-                label: t(`terms.cashType.${value}`),
-            })),
+            options: createOptions(t, 'terms.cashType', CASH_TRANSACTION_TYPES),
         },
     };
     const names = REPORT_FILTERS[request.type].filter(

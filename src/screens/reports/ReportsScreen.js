@@ -8,6 +8,7 @@ import { useServices, useToday } from '../../context/RuntimeContext';
 import { getPresetPeriod } from '../../domain/periodPresets';
 import { REPORT_FORMATS } from '../../domain/schemas/report';
 import { useAsyncQuery } from '../../hooks/useAsyncQuery';
+import { createOptions } from '../../i18n/labels';
 import { ExportAlert } from './ExportAlert';
 import { ExportPlanSummary } from './ExportPlanSummary';
 import { ExportProgressSheet } from './ExportProgressSheet';
@@ -61,10 +62,7 @@ export function ReportsScreen({ route }) {
             <ButtonRow>
                 <SegmentedChoice
                     label={t('reports.format')}
-                    options={REPORT_FORMATS.map((value) => ({
-                        value,
-                        label: t(`reports.formats.${value}`),
-                    }))}
+                    options={createOptions(t, 'reports.formats', REPORT_FORMATS)}
                     value={request.format}
                     onChange={(format) => changeChoices({ format })}
                 />

@@ -15,6 +15,7 @@ import { SITE_STATUSES } from '../../domain/constants';
 import { siteSchema } from '../../domain/schemas/site';
 import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { createOptions } from '../../i18n/labels';
 import { FormLocationInput } from '../location/FormLocationInput';
 
 function SiteForm({ site }) {
@@ -80,10 +81,7 @@ function SiteForm({ site }) {
                     name="status"
                     control="picker"
                     label={t('sites.form.status')}
-                    options={SITE_STATUSES.map((value) => ({
-                        value,
-                        label: t(`terms.siteStatus.${value}`),
-                    }))}
+                    options={createOptions(t, 'terms.siteStatus', SITE_STATUSES)}
                 />
             </FormCard>
         </ScreenLayout>

@@ -17,7 +17,7 @@ import { workerAssignmentSchema } from '../../domain/schemas/worker';
 import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useWorkerOptions } from '../../hooks/useOptions';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { createOptions } from './workerLabels';
+import { createOptions } from '../../i18n/labels';
 import { WorkerNameCard } from './WorkerNameCard';
 
 /** `assignments` is the result of listCurrentAssignments for `params.workerId`. */

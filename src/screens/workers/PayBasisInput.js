@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormChoiceInput } from '../../components/form';
 import { PAY_BASES } from '../../domain/constants';
-import { createOptions } from './workerLabels';
+import { createOptions } from '../../i18n/labels';
 
 export function PayBasisInput({ form }) {
     const { t } = useTranslation();

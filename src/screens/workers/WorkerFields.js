@@ -12,7 +12,7 @@ import {
 } from '../../components/form';
 import { WORKER_TYPES } from '../../domain/constants';
 import { OPENING_DIRECTIONS } from '../../domain/schemas/worker';
-import { createOptions } from './workerLabels';
+import { createOptions } from '../../i18n/labels';
 
 export function WorkerFields({ form, fieldAfterName, payTermsSection }) {
     const { t } = useTranslation();

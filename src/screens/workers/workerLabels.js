@@ -9,11 +9,6 @@ export function getBalanceLabel(t, balanceMinorUnits) {
     return t(`workers.balance.${balanceMinorUnits > 0 ? 'owedToWorker' : 'owedByWorker'}`);
 }
 
-/** Returns the options of a choice among `values`, whose labels are under `keyPrefix`. */
-export function createOptions(t, keyPrefix, values) {
-    return values.map((value) => ({ value, label: t(`${keyPrefix}.${value}`) }));
-}
-
 /** The hours of a worker's totals, overtime included. */
 export function formatWorkedHours(formatters, { hours, overtimeHours }) {
     return formatters.formatDecimal(sumDecimals([hours, overtimeHours]));

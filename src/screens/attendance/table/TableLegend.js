@@ -23,7 +23,9 @@ export function TableLegend({ table, spansSites }) {
     ].filter(Boolean);
     return (
         <View style={styles.legend}>
-            <AppText variant="caption">{t('terms.dayCodeLegend')}</AppText>
+            <AppText variant="caption" style={styles.codes}>
+                {t('terms.dayCodeLegend')}
+            </AppText>
             {marks.map(({ label, symbol }) => (
                 <View key={label} style={styles.mark}>
                     {symbol}
@@ -42,6 +44,7 @@ const styles = StyleSheet.create({
         padding: SPACING.md,
         rowGap: SPACING.xs,
     },
+    codes: { flexShrink: 1 },
     mark: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
     twoSites: {
         backgroundColor: TONES.accent.tint,
