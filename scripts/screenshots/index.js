@@ -8,10 +8,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { findLayoutProblems } from '../../test/e2e/support/findLayoutProblems';
 import { launchChromium } from '../../test/e2e/support/launchChromium';
 import { openPreview } from '../../test/e2e/support/openPreview';
 import { startPreviewServer } from '../../test/e2e/support/previewServer';
-import { findLayoutProblems } from './findLayoutProblems';
 import { LARGE_TEXT_STYLE } from './largeTextStyle';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../artifacts/screenshots');

@@ -38,7 +38,7 @@ function getIcon({ type, category }, isScheduled) {
 }
 
 /** `isInCashBook` shows the worker and the running balance; elsewhere the row shows its date. */
-export function CashTransactionRow({ cashTransaction, isInCashBook, onPress }) {
+export function CashTransactionRow({ cashTransaction, isInCashBook, isDisabled, onPress }) {
     const { t } = useTranslation();
     const formatters = useFormatters();
     const { type, date, category, workerId, amountMinorUnits, signedAmountMinorUnits } =
@@ -66,6 +66,7 @@ export function CashTransactionRow({ cashTransaction, isInCashBook, onPress }) {
                     ? formatters.formatMoney(cashTransaction.runningBalanceMinorUnits)
                     : null
             }
+            isDisabled={isDisabled}
             onPress={onPress}
         />
     );

@@ -40,7 +40,11 @@ export async function writeBackupFile(connection, { path, passphrase, manifest }
                 JSON.stringify(manifest.settings),
             ]);
             for (const table of tables) {
-                await copyRows(connection, table, { from: 'main', to: 'backup' });
+                await copyRows(connection, table, {
+                    from: 'main',
+                    to: 'backup',
+                    isOrderedById: true,
+                });
             }
         });
     } finally {

@@ -13,9 +13,15 @@ function createTerm(sign, table, ...condition) {
 
 function listMonthTerms(prefix, { from, to }, keys) {
     const table = `${prefix}_month_summaries`;
-    const startsFromAllTime = from === MIN_DATE && PREFIXES_WITH_ALL_TIME_ROWS.includes(prefix) && !keys.includes('month');
+    const startsFromAllTime =
+        from === MIN_DATE &&
+        PREFIXES_WITH_ALL_TIME_ROWS.includes(prefix) &&
+        !keys.includes('month');
     if (startsFromAllTime) {
-        return [createTerm('+', `${prefix}_summaries`, 'true'), createTerm('-', table, 'month > ?', getMonth(to))];
+        return [
+            createTerm('+', `${prefix}_summaries`, 'true'),
+            createTerm('-', table, 'month > ?', getMonth(to)),
+        ];
     }
     return [createTerm('+', table, 'month BETWEEN ? AND ?', getMonth(from), getMonth(to))];
 }
@@ -31,7 +37,8 @@ function listTerms(prefix, period, keys) {
     }
     return [
         ...listMonthTerms(prefix, period, keys),
-        from > firstMonth.from && createTerm('-', movements, 'date >= ? AND date < ?', firstMonth.from, from),
+        from > firstMonth.from &&
+            createTerm('-', movements, 'date >= ? AND date < ?', firstMonth.from, from),
         to < lastMonth.to && createTerm('-', movements, 'date > ? AND date <= ?', to, lastMonth.to),
     ].filter(Boolean);
 }

@@ -28,9 +28,14 @@ export async function listRecordTables(connection) {
     return (await listTables(connection)).filter(({ name }) => !name.endsWith('_summaries'));
 }
 
-export async function copyRows(connection, { name, columns }, { from, to }) {
+/**
+ * `isOrderedById` copies in creation order, which ids follow. Loading entries in their stored order,
+ * by worker, would rewrite pages all over the indexes.
+ */
+export async function copyRows(connection, { name, columns }, { from, to, isOrderedById }) {
+    const order = isOrderedById && columns.includes('id') ? 'ORDER BY id' : '';
     await connection.execute(
-        `INSERT INTO ${to}.${name} (${columns}) SELECT ${columns} FROM ${from}.${name}`,
+        `INSERT INTO ${to}.${name} (${columns}) SELECT ${columns} FROM ${from}.${name} ${order}`,
     );
 }
 

@@ -29,11 +29,15 @@ export async function renderApp({ adapters }) {
         drivers.push(await adapters.ledgerFile.openDriver(...args));
         return drivers.at(-1);
     };
+    // The app stays subscribed for the life of its process, which here ends with the test.
+    const notifier = Object.create(adapters.notifier);
+    notifier.subscribe = (listener) => addCleanup(adapters.notifier.subscribe(listener));
     const App = createApp({
         DatePicker: FakeDatePicker,
         LocationMap,
         ...adapters,
         ledgerFile,
+        notifier,
     });
     render(<App />);
     addCleanup(() => Promise.all(drivers.map((driver) => driver.close())));

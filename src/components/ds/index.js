@@ -42,6 +42,7 @@ export { SectionHeader } from './SectionHeader';
 export { SegmentedChoice } from './SegmentedChoice';
 export { SelectBox } from './SelectBox';
 export { StatusBadge } from './StatusBadge';
+export { SwipeToDeleteRow } from './SwipeToDeleteRow';
 export { TextBox } from './TextBox';
 export { ToastHost } from './ToastHost';
 export { ToggleRow } from './ToggleRow';

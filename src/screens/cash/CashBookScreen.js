@@ -3,7 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CashTransactionRow } from '../../components/CashTransactionRow';
-import { ActionButton, GroupedList, QueryView, ScreenLayout } from '../../components/ds';
+import {
+    ActionButton,
+    GroupedList,
+    QueryView,
+    ScreenLayout,
+    SwipeToDeleteRow,
+} from '../../components/ds';
 import { useServices, useToday } from '../../context/RuntimeContext';
 import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useDayTitle } from '../../hooks/useDayTitle';
@@ -13,6 +19,7 @@ import { CashBookMenu } from './CashBookMenu';
 import { CashBookSummary } from './CashBookSummary';
 import { CashBookToolbar } from './CashBookToolbar';
 import { useCashBookFilter } from './useCashBookFilter';
+import { useCashTransactionDeletion } from './useCashTransactionDeletion';
 
 const QUERY_OPTIONS = { keepsPreviousData: true };
 
@@ -22,6 +29,7 @@ export function CashBookScreen({ navigation, route }) {
     const today = useToday();
     const getDayTitle = useDayTitle();
     const filter = useCashBookFilter(route.params);
+    const deletion = useCashTransactionDeletion();
     const [isSearchOpen, setIsSearchOpen] = useState(false);
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const rowsQuery = usePagedQuery(listCashTransactions, filter.serviceFilter, QUERY_OPTIONS);
@@ -75,15 +83,20 @@ export function CashBookScreen({ navigation, route }) {
                     date > today ? t('cash.book.scheduled') : getDayTitle(date)
                 }
                 renderRow={(cashTransaction) => (
-                    <CashTransactionRow
-                        isInCashBook
-                        cashTransaction={cashTransaction}
-                        onPress={() =>
-                            navigation.navigate('CashTransactionForm', {
-                                cashTransactionId: cashTransaction.id,
-                            })
-                        }
-                    />
+                    <SwipeToDeleteRow onDelete={() => deletion.run(cashTransaction)}>
+                        {(isSwiping) => (
+                            <CashTransactionRow
+                                isInCashBook
+                                isDisabled={isSwiping}
+                                cashTransaction={cashTransaction}
+                                onPress={() =>
+                                    navigation.navigate('CashTransactionForm', {
+                                        cashTransactionId: cashTransaction.id,
+                                    })
+                                }
+                            />
+                        )}
+                    </SwipeToDeleteRow>
                 )}
                 header={<CashBookSummary summary={summaryQuery.data} filter={filter} />}
                 emptyView={

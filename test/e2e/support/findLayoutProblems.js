@@ -9,11 +9,13 @@ export function findLayoutProblems() {
         'input, textarea, select, [role=button], [role=radio], [role=checkbox], [role=switch]',
     );
     const texts = listVisible('[dir=auto]');
+    // An icon is a private-use character, which names nothing.
+    const hasText = (element) => /[\p{L}\p{N}]/u.test(element.textContent);
     const isCutOff = (element) =>
         element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0;
     return [
         ...controls
-            .filter((control) => !control.ariaLabel && !control.textContent.trim())
+            .filter((control) => !control.ariaLabel && !hasText(control))
             .map((control) => `unnamed control ${control.outerHTML.slice(0, 120)}`),
         ...texts
             .filter((text) => /[₺$€£]\d/.test(text.textContent) && isCutOff(text))
