@@ -9,7 +9,7 @@ function saveDay({ services, site, workers }, status) {
     return services.attendance.saveDailyAttendance({ siteId: site.id, date: DATE, entries });
 }
 
-async function countStatements(workerCount, useCase) {
+async function countStatements(workerCount, callServices) {
     const ledger = await createLedger();
     const { services, adapters } = ledger;
     const site = await createSite(services);
@@ -24,7 +24,7 @@ async function countStatements(workerCount, useCase) {
     await saveDay({ services, site, workers }, 'full');
     await Promise.all(workers.map(({ id }) => addCash(services, 'advance', 100, { workerId: id })));
     adapters.ledgerFile.onExecute = jest.fn();
-    await useCase({ services, site, workers });
+    await callServices({ services, site, workers });
     return adapters.ledgerFile.onExecute.mock.calls.length;
 }
 
@@ -49,6 +49,6 @@ it.each([
             services.payroll.savePayrollRun(await createFullPayrollRun(services, MARCH, TODAY)),
     ],
     ['analytics', ({ services }) => services.analytics.loadAnalytics({ period: MARCH })],
-])('makes as many database calls for 40 workers as for 2 in %s', async (_title, useCase) => {
-    expect(await countStatements(40, useCase)).toBe(await countStatements(2, useCase));
+])('makes as many database calls for 40 workers as for 2 in %s', async (_title, callServices) => {
+    expect(await countStatements(40, callServices)).toBe(await countStatements(2, callServices));
 });
