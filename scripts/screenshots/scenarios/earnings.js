@@ -12,6 +12,8 @@ async function scrollList(app, deltaY) {
 async function openEarnings(app, workerName) {
     await app.tap(app.t('home.earnings'));
     await app.typeText(app.t('common.search'), workerName);
+    // A tap during the search's debounce can land on a row that is moving.
+    await app.findControl(startsWith('Ali Yıldız')).waitFor({ state: 'hidden' });
     await app.tap(startsWith(workerName));
     await choosePeriod(app, 'lastMonth');
     await app.waitForText(app.t('earnings.settlement.none'));
