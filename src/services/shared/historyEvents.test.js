@@ -126,3 +126,13 @@ it("keeps an advance that moved to another worker in the first worker's history"
         { previousWorkerName: 'Ali', workerName: 'Veli' },
     ]);
 });
+
+it('refuses to delete a worker whose only advance moved to another worker', async () => {
+    const { services, worker } = await createLedgerWithWorker();
+    const otherWorker = await createWorker(services, { name: 'Veli' });
+    const advance = await addCash(services, 'advance', 100, { workerId: worker.id });
+
+    await services.cash.updateCashTransaction(advance.id, { workerId: otherWorker.id });
+
+    await expect(services.workers.deleteWorker(worker.id)).rejects.toThrow('WORKER_HAS_RECORDS');
+});

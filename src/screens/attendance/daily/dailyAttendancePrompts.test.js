@@ -7,6 +7,7 @@ import {
 } from '../../../../test/support/attendance';
 import {
     createLedgerWithWorker,
+    createSite,
     MARCH,
     saveEntry,
     settlePeriod,
@@ -43,6 +44,20 @@ describe('a daily worker already marked at another site', () => {
         await tap('Save attendance');
 
         expect(await listAmounts(ledger)).toEqual([50_000, 50_000]);
+    });
+
+    it('is not offered "Half at each" for a third site', async () => {
+        const ledger = await createLedgerWithCrew();
+        const { services, worker, otherSite } = ledger;
+        const thirdSite = await createSite(services, { name: 'Kartal' });
+        await saveEntry(services, worker, TODAY, { siteId: otherSite.id, status: 'half' });
+        await saveEntry(services, worker, TODAY, { siteId: thirdSite.id, status: 'half' });
+        await openDailyAttendance(ledger);
+
+        await tap('Ali: Full');
+
+        await findControl('Pay both');
+        expect(screen.queryByText('Half at each')).toBeNull();
     });
 
     it('is paid both days without a second question', async () => {

@@ -84,6 +84,18 @@ describe('on opening', () => {
         expect(await findControl('Period: 1–6 Apr 2027')).toBeOnTheScreen();
     });
 
+    it('takes this month when last month has only the opening balance of a later starter', async () => {
+        const ledger = await createLedgerWithWorker({
+            startDate: APRIL.from,
+            openingAmountMinorUnits: 50_000,
+        });
+        await saveFullDays(ledger.services, ledger.worker, APRIL, 2);
+
+        await openPayrollRun(ledger);
+
+        expect(await findControl('Period: 1–6 Apr 2027')).toBeOnTheScreen();
+    });
+
     it('says when there is nobody to pay', async () => {
         await openPayrollRun(await createLedger());
 
